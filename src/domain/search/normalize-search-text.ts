@@ -1,0 +1,61 @@
+// Character classes are explicit ranges, because Hermes 0.12 has no Unicode property escapes.
+
+/** Latin diacritics, Hebrew points, and Arabic vowel marks with the combining hamza and madda. */
+const COMBINING_MARKS =
+  /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06ed]/g;
+
+/** Apostrophes, geresh, the isolated hamza, tatweel, joiners and direction controls. */
+const IGNORED_CHARACTERS =
+  /['`\u02b9-\u02bf\u2018\u2019\u05f3\u0621\u0640\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+
+/** White space, dashes and punctuation. */
+const WORD_SEPARATORS =
+  /[\s\-_.,;:!?/()"«»\u05be\u05f4\u060c\u061b\u061f\u2010-\u2015\u201c\u201d]+/g;
+
+/** Each character of the first string is replaced by the character at its index in the second. */
+const VARIANT_ALPHABETS = [
+  ['ıłøđðħəς', 'iloddhaσ'],
+  ['ٱىیېےکڪةەہھ', 'اييييككهههه'],
+  ['ךםןףץ', 'כמנפצ'],
+  ['٠١٢٣٤٥٦٧٨٩', '0123456789'],
+  ['۰۱۲۳۴۵۶۷۸۹', '0123456789'],
+] as const;
+
+const REPLACEMENT_BY_VARIANT = new Map<string, string>([
+  ...VARIANT_ALPHABETS.flatMap(([variants, replacements]) =>
+    variants.split('').map((variant, index) => [variant, replacements.charAt(index)] as const),
+  ),
+  ['æ', 'ae'],
+  ['œ', 'oe'],
+  ['ß', 'ss'],
+]);
+
+const VARIANTS = new RegExp(`[${Array.from(REPLACEMENT_BY_VARIANT.keys()).join('')}]`, 'g');
+
+/** The Arabic article in Arabic, Hebrew or Latin script, also assimilated as in "ash-Shawlah". */
+const ARTICLES = /([ |])(?:ال ?|אל |[ae]l |[ae](sh|th|dh|[dnrstz]) (?=\2))+/g;
+
+/** Encloses every name in a search text, as in `|aldebaran|dabaran|`. */
+export const NAME_DELIMITER = '|';
+
+/** Normalises any number of names in one pass. Each must be enclosed in `NAME_DELIMITER`. */
+export function normalizeDelimitedNames(delimitedNames: string): string {
+  return delimitedNames
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(COMBINING_MARKS, '')
+    .replace(IGNORED_CHARACTERS, '')
+    .replace(VARIANTS, (variant) => REPLACEMENT_BY_VARIANT.get(variant) ?? variant)
+    .replace(WORD_SEPARATORS, ' ')
+    .replace(ARTICLES, '$1')
+    .replace(/ \| ?|\| /g, NAME_DELIMITER);
+}
+
+/**
+ * Reduces text to the form in which it is compared. Case, diacritics, vowel marks, hamza forms,
+ * the Arabic article, Persian letter variants, the script of digits and punctuation are ignored.
+ */
+export function normalizeSearchText(text: string): string {
+  const name = text.split(NAME_DELIMITER).join(' ');
+  return normalizeDelimitedNames(NAME_DELIMITER + name + NAME_DELIMITER).slice(1, -1);
+}
