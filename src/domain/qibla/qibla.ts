@@ -1,0 +1,30 @@
+import type { GeographicPoint } from './great-circle';
+import { calculateBearingDeg, calculateDistanceKm } from './great-circle';
+
+/** At the Kaaba and its antipode every direction is equally short; a pole has no north. */
+type SingularityKind = 'kaaba' | 'antipode' | 'pole';
+
+export type Qibla =
+  | { kind: 'bearing'; bearingDeg: number; distanceKm: number }
+  | { kind: SingularityKind; distanceKm: number };
+
+const KAABA: GeographicPoint = { latitudeDeg: 21.4225, longitudeDeg: 39.8262 };
+
+const SINGULARITIES: (GeographicPoint & { kind: SingularityKind })[] = [
+  { kind: 'kaaba', ...KAABA },
+  { kind: 'antipode', latitudeDeg: -KAABA.latitudeDeg, longitudeDeg: KAABA.longitudeDeg - 180 },
+  { kind: 'pole', latitudeDeg: 90, longitudeDeg: 0 },
+  { kind: 'pole', latitudeDeg: -90, longitudeDeg: 0 },
+];
+
+/** Inside this radius, a position error of a few metres turns the bearing by several degrees. */
+const SINGULARITY_RADIUS_KM = 0.1;
+
+export function calculateQibla(point: GeographicPoint): Qibla {
+  const distanceKm = calculateDistanceKm(point, KAABA);
+  const singularity = SINGULARITIES.find(
+    (candidate) => calculateDistanceKm(point, candidate) < SINGULARITY_RADIUS_KM,
+  );
+  if (singularity) return { kind: singularity.kind, distanceKm };
+  return { kind: 'bearing', bearingDeg: calculateBearingDeg(point, KAABA), distanceKm };
+}
