@@ -1,0 +1,22 @@
+/** Rebuilds every file in assets/data. The output depends only on the sources and the lock file. */
+import { generateCities } from './cities';
+import { generateConstellations } from './constellations';
+import { generateEphemeris } from './ephemeris';
+import { generateMansions } from './mansions';
+import { generateMilkyWay } from './milky-way';
+import { generateNamedStars } from './named-stars';
+import { generateRegions } from './regions';
+import { generateStars, readStars } from './stars';
+import { generateUmmAlQura } from './umm-al-qura';
+
+generateEphemeris();
+generateUmmAlQura();
+generateCities();
+generateRegions();
+generateMilkyWay();
+
+const stars = readStars();
+generateStars(stars);
+generateNamedStars(stars);
+generateConstellations(stars);
+generateMansions(stars);

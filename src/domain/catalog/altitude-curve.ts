@@ -1,0 +1,53 @@
+import type { Observer } from '@/domain/astronomy/observer';
+import { createHorizontalTrack } from '@/domain/astronomy/track';
+import { MS_PER_DAY, MS_PER_HOUR, type TimeInterval } from '@/domain/time/units';
+
+import { findDarkIntervals } from './darkness';
+import type { SkyObject } from './sky-object';
+import type { ObjectPass } from './sky-object-pass';
+import { getSkyTarget } from './sky-object-position';
+
+export interface AltitudeSample {
+  instantMs: number;
+  altitudeDeg: number;
+}
+
+export interface AltitudeCurve {
+  interval: TimeInterval;
+  /** Equally spaced, with one at each end of `interval`. */
+  samples: AltitudeSample[];
+  darkIntervals: TimeInterval[];
+}
+
+/** About ten minutes a step, which keeps the peak of an object that passes overhead sharp. */
+const STEP_COUNT = 144;
+const MARGIN_MS = MS_PER_HOUR;
+
+/** 24 hours centred on the transit, moved and extended only to hold `instantMs` and the set. */
+function getCurveInterval(pass: ObjectPass, instantMs: number): TimeInterval {
+  const lastEvent = (pass.status === 'crossesHorizon' ? pass.set : null) ?? pass.transit;
+  const startMs = Math.min(pass.transit.instantMs - MS_PER_DAY / 2, instantMs - MARGIN_MS);
+  const endMs = Math.max(
+    startMs + MS_PER_DAY,
+    lastEvent.instantMs + MARGIN_MS,
+    instantMs + MARGIN_MS,
+  );
+  return { startMs, endMs };
+}
+
+/** Samples the altitude over `pass`, which is the result of `findObjectPass` at `instantMs`. */
+export function calculateAltitudeCurve(
+  object: SkyObject,
+  pass: ObjectPass,
+  instantMs: number,
+  observer: Observer,
+): AltitudeCurve {
+  const interval = getCurveInterval(pass, instantMs);
+  const getPosition = createHorizontalTrack(getSkyTarget(object), interval, observer);
+  const stepMs = (interval.endMs - interval.startMs) / STEP_COUNT;
+  const samples = Array.from({ length: STEP_COUNT + 1 }, (_, index) => {
+    const sampleMs = interval.startMs + index * stepMs;
+    return { instantMs: sampleMs, altitudeDeg: getPosition(sampleMs).altitudeDeg };
+  });
+  return { interval, samples, darkIntervals: findDarkIntervals(interval, observer) };
+}
