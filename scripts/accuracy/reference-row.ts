@@ -1,6 +1,7 @@
 import type { Observer } from '@/domain/astronomy/observer';
 import type { CivilDate } from '@/domain/time/civil-date';
 import { parseIsoDate } from '@/domain/time/civil-date';
+import { MS_PER_SECOND } from '@/domain/time/units';
 
 import type { ReferenceRow } from './check';
 
@@ -43,4 +44,13 @@ export function readObserver(row: ReferenceRow): Observer {
 
 export function readDeltaTSeconds(row: ReferenceRow): number {
   return readNumber(row, 'delta_t_s');
+}
+
+/** Returns `actualMs` minus the instant in `column`, or NaN when the event was not found. */
+export function computeTimeErrorSeconds(
+  actualMs: number | null | undefined,
+  row: ReferenceRow,
+  column: string,
+): number {
+  return ((actualMs ?? NaN) - readInstantMs(row, column)) / MS_PER_SECOND;
 }

@@ -11,6 +11,8 @@ export interface Term {
   acceleration: number;
 }
 
+export type RowConverter = (row: number[], power: number) => Term;
+
 /** A term is kept when it can move the geocentric direction by this much. */
 const THRESHOLD_ARCSEC = 0.05;
 
@@ -39,14 +41,14 @@ function encodeTerm(term: Term, arcsecPerUnit: number): number[] {
 /** `arcsecPerUnit` is the largest geocentric effect of one unit of amplitude. */
 export function truncateSeries(
   source: SourceSeries,
-  convertRow: (row: number[]) => Term,
+  convertRow: RowConverter,
   arcsecPerUnit: number,
 ): Series {
   const series = Object.values(source).map((rows, power) => {
     const weight = arcsecPerUnit * MAX_CENTURIES ** power;
     return (
       rows
-        .map(convertRow)
+        .map((row) => convertRow(row, power))
         // The comparison also drops the NaN rows of astronomia's Uranus and Neptune tables.
         .filter((term) => Math.abs(term.amplitude) * weight >= THRESHOLD_ARCSEC)
         .sort((a, b) => Math.abs(b.amplitude) - Math.abs(a.amplitude))

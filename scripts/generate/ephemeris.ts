@@ -17,7 +17,7 @@ import type { PlanetId } from '@/domain/astronomy/bodies';
 import { KM_PER_AU } from '@/domain/astronomy/bodies';
 import type { OrbitSeries } from '@/domain/astronomy/series';
 
-import type { SourceSeries, Term } from './ephemeris-truncation';
+import type { RowConverter, SourceSeries, Term } from './ephemeris-truncation';
 import { truncateSeries } from './ephemeris-truncation';
 import { writeDataFile } from './write-data-file';
 
@@ -29,9 +29,13 @@ const CENTURIES_PER_MILLENNIUM = 10;
 const MOON_ARCSEC_PER_KM = 0.1;
 
 /** A VSOP87 row is a cosine term in radians or au, with time in Julian millennia. */
-function convertVsopRow([amplitude, phase, frequency]: number[], unitScale: number): Term {
+function convertVsopRow(
+  [amplitude, phase, frequency]: number[],
+  power: number,
+  unitScale: number,
+): Term {
   return {
-    amplitude: amplitude! * unitScale,
+    amplitude: (amplitude! * unitScale) / CENTURIES_PER_MILLENNIUM ** power,
     phase: phase!,
     frequency: frequency! / CENTURIES_PER_MILLENNIUM,
     acceleration: 0,
@@ -54,8 +58,9 @@ function buildPlanetOrbit(
   semiMajorAxisAu: number,
   minimumDistanceAu: number,
 ): OrbitSeries {
-  const convertAngleRow = (row: number[]) => convertVsopRow(row, 1 / RADIANS_PER_ARCSEC);
-  const convertDistanceRow = (row: number[]) => convertVsopRow(row, KM_PER_AU);
+  const convertAngleRow: RowConverter = (row, power) =>
+    convertVsopRow(row, power, 1 / RADIANS_PER_ARCSEC);
+  const convertDistanceRow: RowConverter = (row, power) => convertVsopRow(row, power, KM_PER_AU);
   const angleMagnification = semiMajorAxisAu / minimumDistanceAu;
   const arcsecPerKm = 1 / (minimumDistanceAu * KM_PER_AU * RADIANS_PER_ARCSEC);
   return {
@@ -66,7 +71,7 @@ function buildPlanetOrbit(
 }
 
 function buildMoonOrbit(): OrbitSeries {
-  const source: SourceOrbit = elpMoon;
+  const source = elpMoon as SourceOrbit;
   // The mean longitude W1 is a polynomial: each coefficient becomes a term of zero frequency.
   const longitudeRows = elpMoon.W1.map((coefficientRad, power) => [
     [coefficientRad / RADIANS_PER_ARCSEC, Math.PI / 2, 0, 0],

@@ -32,7 +32,13 @@ export interface CrescentGeometry {
   topocentric: CrescentArcs;
 }
 
-function computeArcs(
+export function computeMoonSemiDiameterArcmin(moonVectorAu: Vector3): number {
+  const semiDiameterRad = MOON_RADIUS_KM / (getLength(moonVectorAu) * KM_PER_AU);
+  return semiDiameterRad * DEGREES_PER_RADIAN * ARCMIN_PER_DEGREE;
+}
+
+/** Takes vectors in the horizon frame: both geocentric or both topocentric. */
+export function computeArcs(
   sunVector: Vector3,
   moonVector: Vector3,
   semiDiameterArcmin: number,
@@ -61,8 +67,7 @@ export function computeCrescentGeometry(
   const sun = toHorizontalCoordinates(topocentricSun);
   const moon = toHorizontalCoordinates(topocentricMoon);
   // Both criteria take the width from the topocentric semi-diameter.
-  const semiDiameterRad = MOON_RADIUS_KM / (getLength(topocentricMoon) * KM_PER_AU);
-  const semiDiameterArcmin = semiDiameterRad * DEGREES_PER_RADIAN * ARCMIN_PER_DEGREE;
+  const semiDiameterArcmin = computeMoonSemiDiameterArcmin(topocentricMoon);
   return {
     instantMs,
     ageHours: (instantMs - conjunctionMs) / MS_PER_HOUR,
