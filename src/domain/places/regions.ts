@@ -18,3 +18,7 @@ export function createRegionSearchIndex(language: Language): SearchIndex<string>
     ],
   });
 }
+
+export function isKnownRegion(countryCode: string): boolean {
+  return countryCode in loadRegionNames('en');
+}
