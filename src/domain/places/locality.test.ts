@@ -77,6 +77,12 @@ describe('createGpsDraft', () => {
     });
   });
 
+  it("gives a fix without altitude the nearby city's elevation", () => {
+    const draft = createGpsDraft({ lat: 31.95, lon: 35.93, elevationM: null }, GPS_OPTIONS);
+
+    expect(draft.elevationM).toBeGreaterThan(700);
+  });
+
   it('uses the fallback name far from any city', () => {
     expect(createGpsDraft({ lat: 20, lon: 50, elevationM: null }, GPS_OPTIONS).name).toBe('موقعي');
   });

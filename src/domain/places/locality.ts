@@ -88,19 +88,23 @@ interface GpsDraftOptions {
   fallbackName: string;
 }
 
-/** The draft keeps the fix's own coordinates; a nearby city only names it. */
+/**
+ * The draft keeps the fix's own coordinates. A nearby city names it, and supplies the elevation of
+ * a fix that has none: at sea level, Jordan's method would put Amman's Maghrib minutes early.
+ */
 export function createGpsDraft(
   fix: Coordinates & { elevationM: number | null },
   { deviceTimeZone, language, fallbackName }: GpsDraftOptions,
 ): PlaceDraft {
   const { countryCode, timeZone, nearbyCity } = findLocality(fix, deviceTimeZone);
+  const elevationM = Math.round(fix.elevationM ?? nearbyCity?.elevationM ?? 0);
   const { min, max } = PLACE_LIMITS.elevationM;
   return {
     name: nearbyCity?.names[language] ?? fallbackName,
     lat: fix.lat,
     lon: fix.lon,
     // A fix taken in flight lies above the highest elevation that a place may have.
-    elevationM: Math.min(max, Math.max(min, Math.round(fix.elevationM ?? 0))),
+    elevationM: Math.min(max, Math.max(min, elevationM)),
     timeZone,
     countryCode,
     source: 'gps',
