@@ -11,12 +11,12 @@ import {
   readNumber,
   readObserver,
 } from './reference-row';
-import { readBodyId } from './reference-targets';
+import { readBodyId, readCatalogStar } from './reference-targets';
 
 const HIGH_LATITUDE_DEG = 50;
 
 function compareRiseTransitSet(row: ReferenceRow) {
-  const target = readBodyId(row);
+  const target = row.hip ? readCatalogStar(row) : readBodyId(row);
   const startMs = readInstantMs(row, 'utc');
   const interval = { startMs, endMs: startMs + readNumber(row, 'day_length_h') * MS_PER_HOUR };
   const observer = readObserver(row);
@@ -38,7 +38,7 @@ function compareRiseTransitSet(row: ReferenceRow) {
 }
 
 function measureRiseTransitSet(rows: ReferenceRow[]): Measurement[] {
-  const comparisons = rows.filter((row) => !row.hip).map(compareRiseTransitSet);
+  const comparisons = rows.map(compareRiseTransitSet);
   const selectErrors = (isHighLatitude: boolean) =>
     comparisons
       .filter((comparison) => comparison.isHighLatitude === isHighLatitude)

@@ -11,7 +11,7 @@ import { computeSeparationDeg, toUnitVector } from '@/domain/astronomy/vector';
 import type { AccuracyCheck, Measurement, ReferenceRow } from './check';
 import { measureErrors } from './check';
 import { readDeltaTSeconds, readInstantMs, readNumber, readObserver } from './reference-row';
-import { readAstrometry, readBodyId } from './reference-targets';
+import { readAstrometry, readBodyId, readCatalogStar } from './reference-targets';
 
 const DIRECTION_GROUPS: { name: string; bodies: BodyId[]; toleranceArcsec: number }[] = [
   { name: 'Sun', bodies: ['sun'], toleranceArcsec: 1 },
@@ -23,6 +23,9 @@ const DIRECTION_GROUPS: { name: string; bodies: BodyId[]; toleranceArcsec: numbe
   },
   { name: 'Uranus and Neptune', bodies: ['uranus', 'neptune'], toleranceArcsec: 3 },
 ];
+
+/** The reference has the barycentre of α Centauri AB, and the catalogue has component A. */
+const ALPHA_CENTAURI_HIP = '71683';
 
 /** Later reference values of ΔT are predictions. */
 const DELTA_T_OBSERVED_END_MS = Date.UTC(2027, 0, 1);
@@ -102,7 +105,13 @@ function measureDeltaT(rows: ReferenceRow[]): Measurement[] {
 
 function measureStars(rows: ReferenceRow[]): Measurement[] {
   const algorithmErrors = rows.map((row) => computeDirectionErrorArcsec(readAstrometry(row), row));
-  return [measureErrors('Stars from reference astrometry, direction', '″', 3, algorithmErrors)];
+  const catalogErrors = rows
+    .filter((row) => row.hip !== ALPHA_CENTAURI_HIP)
+    .map((row) => computeDirectionErrorArcsec(readCatalogStar(row), row));
+  return [
+    measureErrors('Stars from reference astrometry, direction', '″', 3, algorithmErrors),
+    measureErrors('Stars from the bundled catalogue, direction', '″', 3, catalogErrors),
+  ];
 }
 
 function measureLongitudesJ2000(rows: ReferenceRow[]): Measurement[] {

@@ -1,6 +1,7 @@
 import type { BodyId } from '@/domain/astronomy/bodies';
 import { isBodyId } from '@/domain/astronomy/bodies';
 import type { FixedTarget } from '@/domain/astronomy/stars';
+import { getStarByHip } from '@/domain/catalog/stars';
 
 import type { ReferenceRow } from './check';
 import { readNumber, readText } from './reference-row';
@@ -19,4 +20,9 @@ export function readAstrometry(row: ReferenceRow): FixedTarget {
     properMotionRaMasPerYear: readNumber(row, 'proper_motion_ra_mas_per_year'),
     properMotionDecMasPerYear: readNumber(row, 'proper_motion_dec_mas_per_year'),
   };
+}
+
+/** Looks the row's star up in the bundled catalogue. */
+export function readCatalogStar(row: ReferenceRow): FixedTarget {
+  return getStarByHip(readNumber(row, 'hip'));
 }

@@ -16,7 +16,7 @@ export interface EarthOrientation {
   siderealTimeRad: number;
 }
 
-// The largest terms of Meeus, Astronomical Algorithms, table 22.A, as cosines. The rest sum to 0.15″.
+// The largest terms of Meeus, Astronomical Algorithms, table 22.A, as cosines. Good to 0.2″.
 const NUTATION_IN_LONGITUDE_ARCSEC: Series = [
   [
     [17.1996, 3.75324, -33.75704, 0],

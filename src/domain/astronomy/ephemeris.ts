@@ -38,6 +38,9 @@ const EARTH_ECCENTRICITY = 0.0167;
 
 const NO_TRUNCATION: Truncation = { longitudeArcsec: 0, latitudeArcsec: 0, distanceKm: 0 };
 
+/** The Earth's distance affects the Sun's direction only through parallax, by under 0.001″ here. */
+const SUN_DIRECTION_TRUNCATION: Truncation = { ...NO_TRUNCATION, distanceKm: 5000 };
+
 /** Gives a planet's light time to a few seconds, in which it moves less than 0.05″. */
 const LIGHT_TIME_TRUNCATION: Truncation = {
   longitudeArcsec: 100,
@@ -118,11 +121,14 @@ function computePlanetVector(planet: PlanetId, centuriesTt: number, earth: Earth
   return applyAberration(subtractVectors(heliocentric, earth.positionAu), earth);
 }
 
-/** Pass `earth` to share it between several bodies at the same `centuriesTt`. */
+/**
+ * Pass `earth` to share it between several bodies at the same `centuriesTt`. Without it the Sun's
+ * distance, but not its direction, is approximate (1 part in 10,000).
+ */
 export function computeBodyVector(body: BodyId, centuriesTt: number, earth?: EarthState): Vector3 {
   if (body === 'moon') return computeMoonVector(centuriesTt);
-  const earthState = earth ?? computeEarthState(centuriesTt);
-  return body === 'sun'
-    ? computeSunVector(earthState)
-    : computePlanetVector(body, centuriesTt, earthState);
+  if (body === 'sun') {
+    return computeSunVector(earth ?? computeEarthState(centuriesTt, SUN_DIRECTION_TRUNCATION));
+  }
+  return computePlanetVector(body, centuriesTt, earth ?? computeEarthState(centuriesTt));
 }

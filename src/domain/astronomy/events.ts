@@ -77,8 +77,7 @@ export function findRiseTransitSet(
 ): RiseTransitSet {
   const track = createTrack(target, interval, observer, deltaTSeconds);
   const getLimbHeight = createLimbHeightFunction(track);
-  // Parallax has no eastward component, so the geocentric vector gives the same transit.
-  const getEastComponent = (instantMs: number) => track.getGeocentricVector(instantMs).x;
+  const getEastComponent = (instantMs: number) => track.getTopocentricVector(instantMs).x;
 
   const horizonCrossings = findCrossings(getLimbHeight, interval, SEARCH_STEP_MS);
   const meridianCrossings = findCrossings(getEastComponent, interval, SEARCH_STEP_MS);

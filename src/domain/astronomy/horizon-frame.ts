@@ -2,7 +2,7 @@ import { RADIANS_PER_DEGREE } from './angles';
 import { EARTH_RADIUS_KM, KM_PER_AU } from './bodies';
 import type { Observer } from './observer';
 import type { Vector3 } from './vector';
-import { subtractVectors } from './vector';
+import { getLength, subtractVectors } from './vector';
 
 /** The constants of an observer's horizon frame: x east, y north, z up. */
 export interface HorizonFrame {
@@ -15,6 +15,9 @@ export interface HorizonFrame {
 
 /** WGS 84. */
 const EARTH_ECCENTRICITY_SQUARED = 0.00669438;
+
+/** The eastward speed of the equator in units of the speed of light: 0.32″ of aberration. */
+const EQUATORIAL_SPEED = 465.1 / 299_792_458;
 
 export function createHorizonFrame(observer: Observer): HorizonFrame {
   const sinLatitude = Math.sin(observer.latitudeDeg * RADIANS_PER_DEGREE);
@@ -49,7 +52,9 @@ export function rotateToHorizon(
   };
 }
 
-/** Converts a geocentric vector in the axes of `frame` to a topocentric one. */
-export function applyParallax(geocentricAu: Vector3, frame: HorizonFrame): Vector3 {
-  return subtractVectors(geocentricAu, frame.originAu);
+/** Applies parallax and diurnal aberration to a geocentric vector in the axes of `frame`. */
+export function toTopocentric(geocentricAu: Vector3, frame: HorizonFrame): Vector3 {
+  const topocentricAu = subtractVectors(geocentricAu, frame.originAu);
+  topocentricAu.x += getLength(topocentricAu) * EQUATORIAL_SPEED * frame.cosLatitude;
+  return topocentricAu;
 }

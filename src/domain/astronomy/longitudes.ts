@@ -1,6 +1,6 @@
 /** Apparent geocentric ecliptic longitudes of the Sun and the Moon, and when they reach a value. */
 import { MS_PER_DAY } from '../time/units';
-import { normalizeDegrees, normalizeSignedDegrees } from './angles';
+import { normalizeSignedDegrees } from './angles';
 import type { Truncation } from './ephemeris';
 import { computeEarthState, computeMoonVector, computeSunVector } from './ephemeris';
 import { precessToJ2000 } from './precession';
@@ -57,42 +57,4 @@ export function findNearestLongitudeCrossingMs(
       computeLongitudeJ2000Deg(body, instantMs, deltaTSeconds) - longitudeJ2000Deg,
     );
   return findZeroNearMs(getOffsetDeg, estimateMs, MEAN_MOTION_DEG_PER_MS[body]);
-}
-
-/** Returns the first crossing after `fromMs`. */
-export function findNextLongitudeCrossingMs(
-  body: Luminary,
-  longitudeJ2000Deg: number,
-  fromMs: number,
-  deltaTSeconds?: number,
-): number {
-  const currentDeg = computeLongitudeJ2000Deg(body, fromMs, deltaTSeconds);
-  const remainingDeg = 360 - normalizeDegrees(currentDeg - longitudeJ2000Deg);
-  const estimateMs = fromMs + remainingDeg / MEAN_MOTION_DEG_PER_MS[body];
-  const crossingMs = findNearestLongitudeCrossingMs(
-    body,
-    longitudeJ2000Deg,
-    estimateMs,
-    deltaTSeconds,
-  );
-  return Math.max(crossingMs, fromMs + 1);
-}
-
-/** Returns the last crossing at or before `fromMs`. */
-export function findPreviousLongitudeCrossingMs(
-  body: Luminary,
-  longitudeJ2000Deg: number,
-  fromMs: number,
-  deltaTSeconds?: number,
-): number {
-  const currentDeg = computeLongitudeJ2000Deg(body, fromMs, deltaTSeconds);
-  const elapsedDeg = normalizeDegrees(currentDeg - longitudeJ2000Deg);
-  const estimateMs = fromMs - elapsedDeg / MEAN_MOTION_DEG_PER_MS[body];
-  const crossingMs = findNearestLongitudeCrossingMs(
-    body,
-    longitudeJ2000Deg,
-    estimateMs,
-    deltaTSeconds,
-  );
-  return Math.min(crossingMs, fromMs);
 }

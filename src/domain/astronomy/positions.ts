@@ -3,7 +3,7 @@ import type { EquatorialCoordinates, HorizontalCoordinates } from './coordinates
 import { toEquatorialCoordinates, toHorizontalCoordinates } from './coordinates';
 import { computeEarthOrientation, toTrueEcliptic, toTrueEquatorial } from './earth-orientation';
 import { computeBodyVector } from './ephemeris';
-import { applyParallax, createHorizonFrame, rotateToHorizon } from './horizon-frame';
+import { createHorizonFrame, rotateToHorizon, toTopocentric } from './horizon-frame';
 import type { Observer } from './observer';
 import type { FixedTarget } from './stars';
 import { computeStarVector } from './stars';
@@ -44,6 +44,6 @@ export function computePosition(
     eclipticLongitudeDeg: getLongitudeDeg(ecliptic),
     eclipticLatitudeDeg: getLatitudeDeg(ecliptic),
     ...toEquatorialCoordinates(equatorial),
-    ...toHorizontalCoordinates(applyParallax(geocentric, frame)),
+    ...toHorizontalCoordinates(toTopocentric(geocentric, frame)),
   };
 }

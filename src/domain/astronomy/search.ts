@@ -80,23 +80,25 @@ function findExtremum(
   return takeSample(getValue, (lowerMs + upperMs) / 2);
 }
 
+/** Returns 0 at the first and last sample, which lack a neighbour. */
+function computeSecondDifference(samples: Sample[], index: number): number {
+  if (index === 0 || index === samples.length - 1) return 0;
+  return samples[index - 1]!.value - 2 * samples[index]!.value + samples[index + 1]!.value;
+}
+
 /**
  * Tests whether the function could reach zero between `samples[index - 1]` and `samples[index]`,
  * which have the same sign. A parabola departs from its chord by an eighth of the second
  * difference; a quarter leaves a margin.
  */
 function mayGrazeZero(samples: Sample[], index: number): boolean {
-  const centerIndex = index === samples.length - 1 ? index - 1 : index;
-  const secondDifference =
-    samples[centerIndex - 1]!.value -
-    2 * samples[centerIndex]!.value +
-    samples[centerIndex + 1]!.value;
-  const startValue = samples[index - 1]!.value;
-  const endValue = samples[index]!.value;
-  const reach = secondDifference / 4;
-  return startValue < 0
-    ? startValue > reach || endValue > reach
-    : startValue < reach || endValue < reach;
+  const sign = samples[index]!.value < 0 ? -1 : 1;
+  const distanceToZero = Math.min(sign * samples[index - 1]!.value, sign * samples[index]!.value);
+  const secondDifference = Math.max(
+    sign * computeSecondDifference(samples, index - 1),
+    sign * computeSecondDifference(samples, index),
+  );
+  return distanceToZero < secondDifference / 4;
 }
 
 function refineCrossing(getValue: TimeFunction, start: Sample, end: Sample): Crossing {
@@ -107,7 +109,7 @@ function refineCrossing(getValue: TimeFunction, start: Sample, end: Sample): Cro
 }
 
 /**
- * Returns the zeros of `getValue` within `interval`, in order and to the millisecond. `stepMs` must
+ * Returns the zeros of `getValue` within `interval`, in order, as whole milliseconds. `stepMs` must
  * be short enough that the function is close to a parabola over two steps. Two zeros within one
  * step, as when the Sun grazes the horizon, are found.
  */
@@ -137,7 +139,10 @@ export function findCrossings(
       }
     }
   }
-  return crossings.filter((crossing) => crossing.instantMs < endMs);
+  // Rounding can move the last zero to `endMs`, which is outside the interval.
+  const lastCrossing = crossings[crossings.length - 1];
+  if (lastCrossing && lastCrossing.instantMs >= endMs) lastCrossing.instantMs = endMs - 1;
+  return crossings;
 }
 
 /**

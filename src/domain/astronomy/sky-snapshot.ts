@@ -7,7 +7,7 @@ import type { EarthOrientation } from './earth-orientation';
 import { computeEarthOrientation, toTrueEquatorial } from './earth-orientation';
 import { computeBodyVector, computeEarthState, computeSunVector } from './ephemeris';
 import type { HorizonFrame } from './horizon-frame';
-import { applyParallax, createHorizonFrame, rotateToHorizon } from './horizon-frame';
+import { createHorizonFrame, rotateToHorizon, toTopocentric } from './horizon-frame';
 import type { Observer } from './observer';
 import { precessFromJ2000 } from './precession';
 import type { Matrix3, Vector3 } from './vector';
@@ -70,7 +70,7 @@ export function computeSkySnapshot(
   const bodies = BODY_IDS.map((id) => {
     const meanEcliptic = computeBodyVector(id, centuriesTt, earth);
     const geocentric = rotateEclipticToHorizon(meanEcliptic, orientation, frame);
-    const direction = normalizeVector(applyParallax(geocentric, frame));
+    const direction = normalizeVector(toTopocentric(geocentric, frame));
     return { id, direction, ...deriveAppearance(id, meanEcliptic, sun, centuriesTt) };
   });
   return { horizonMatrix: createHorizonMatrix(orientation, frame), bodies };

@@ -4,7 +4,7 @@ import { MS_PER_HOUR } from '../time/units';
 import type { HorizontalCoordinates } from './coordinates';
 import { toHorizontalCoordinates } from './coordinates';
 import { computeEarthOrientation, toTrueEquatorial } from './earth-orientation';
-import { applyParallax, createHorizonFrame, rotateToHorizon } from './horizon-frame';
+import { createHorizonFrame, rotateToHorizon, toTopocentric } from './horizon-frame';
 import { interpolateCubic } from './interpolation';
 import type { Observer } from './observer';
 import type { SkyTarget } from './positions';
@@ -18,7 +18,7 @@ export interface Track {
   getTopocentricVector: (instantMs: number) => Vector3;
 }
 
-/** At this spacing a cubic follows the Moon, the fastest target, to about 0.5″. */
+/** At this spacing a cubic follows the Moon, the fastest target, to 0.3″. */
 const MAX_SAMPLE_STEP_MS = 9 * MS_PER_HOUR;
 const MIN_STEP_COUNT = 3;
 
@@ -28,12 +28,12 @@ export function createTrack(
   observer: Observer,
   deltaTSeconds?: number,
 ): Track {
-  if (!(endMs > startMs)) {
-    throw new RangeError(`interval.endMs must exceed startMs ${startMs}, received ${endMs}`);
+  if (!(endMs >= startMs)) {
+    throw new RangeError(`interval.endMs must be at least startMs ${startMs}, received ${endMs}`);
   }
   const frame = createHorizonFrame(observer);
   const stepCount = Math.max(MIN_STEP_COUNT, Math.ceil((endMs - startMs) / MAX_SAMPLE_STEP_MS));
-  const stepMs = (endMs - startMs) / stepCount;
+  const stepMs = Math.max(1, (endMs - startMs) / stepCount);
 
   const xSamples: number[] = [];
   const ySamples: number[] = [];
@@ -63,7 +63,7 @@ export function createTrack(
   return {
     target,
     getGeocentricVector,
-    getTopocentricVector: (instantMs) => applyParallax(getGeocentricVector(instantMs), frame),
+    getTopocentricVector: (instantMs) => toTopocentric(getGeocentricVector(instantMs), frame),
   };
 }
 

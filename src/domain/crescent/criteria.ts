@@ -10,6 +10,12 @@ export const YALLOP_CLASSES = ['A', 'B', 'C', 'D', 'E', 'F'] as const;
 /** Naked eye (A), optical aid and possibly naked eye (B), optical aid only (C), not visible (D). */
 export const ODEH_ZONES = ['A', 'B', 'C', 'D'] as const;
 
+/** The values of q between consecutive classes. A boundary belongs to the worse class. */
+export const YALLOP_BOUNDARIES = [0.216, -0.014, -0.16, -0.232, -0.293] as const;
+
+/** The values of V between consecutive zones. A boundary belongs to the better zone. */
+export const ODEH_BOUNDARIES = [5.65, 2, -0.96] as const;
+
 export type YallopClass = (typeof YALLOP_CLASSES)[number];
 export type OdehZone = (typeof ODEH_ZONES)[number];
 
@@ -41,19 +47,11 @@ function computeWidthTermDeg(widthArcmin: number): number {
 }
 
 export function getYallopClass(q: number): YallopClass {
-  if (q > 0.216) return 'A';
-  if (q > -0.014) return 'B';
-  if (q > -0.16) return 'C';
-  if (q > -0.232) return 'D';
-  if (q > -0.293) return 'E';
-  return 'F';
+  return YALLOP_CLASSES[YALLOP_BOUNDARIES.filter((boundary) => q <= boundary).length]!;
 }
 
 export function getOdehZone(v: number): OdehZone {
-  if (v >= 5.65) return 'A';
-  if (v >= 2) return 'B';
-  if (v >= -0.96) return 'C';
-  return 'D';
+  return ODEH_ZONES[ODEH_BOUNDARIES.filter((boundary) => v < boundary).length]!;
 }
 
 export function evaluateYallop(geocentric: CrescentArcs): YallopResult {

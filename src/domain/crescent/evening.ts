@@ -1,4 +1,5 @@
 import { findNearestConjunctionMs, findNextConjunctionMs } from '../astronomy/conjunction';
+import { toHorizontalCoordinates } from '../astronomy/coordinates';
 import { findSetsMs } from '../astronomy/events';
 import type { MoonPhase } from '../astronomy/moon-phase';
 import { computeMoonPhase } from '../astronomy/moon-phase';
@@ -26,6 +27,7 @@ interface NearConjunctionEvening {
 export interface EvaluatedEvening extends NearConjunctionEvening {
   status: 'evaluated';
   moonsetMs: number;
+  moonsetAzimuthDeg: number;
   lagMinutes: number;
   /** Both criteria are evaluated at this instant. */
   atBestTime: CrescentGeometry;
@@ -138,6 +140,8 @@ function evaluateNearConjunction(
     status: 'evaluated',
     sunsetMs,
     moonsetMs,
+    moonsetAzimuthDeg: toHorizontalCoordinates(moonTrack.getTopocentricVector(moonsetMs))
+      .azimuthDeg,
     lagMinutes: lagMs / MS_PER_MINUTE,
     conjunctionMs,
     atSunset,

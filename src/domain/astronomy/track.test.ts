@@ -1,0 +1,37 @@
+import fc from 'fast-check';
+
+import { MS_PER_HOUR } from '../time/units';
+import { toHorizonVector } from './coordinates';
+import { computePosition } from './positions';
+import { createHorizontalTrack } from './track';
+import { computeSeparationDeg } from './vector';
+
+const RIYADH = { latitudeDeg: 24.7, longitudeDeg: 46.7, elevationM: 600 };
+
+it('interpolates the Moon to 0.5″ over an interval of any length', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: Date.UTC(1926, 0), max: Date.UTC(2128, 0) }),
+      fc.integer({ min: 1, max: 100 }),
+      fc.integer({ min: 0, max: 100 }),
+      (startMs, lengthHours, percentage) => {
+        const lengthMs = lengthHours * MS_PER_HOUR;
+        const instantMs = startMs + (lengthMs * percentage) / 100;
+        const getCoordinates = createHorizontalTrack(
+          'moon',
+          { startMs, endMs: startMs + lengthMs },
+          RIYADH,
+        );
+        const actual = toHorizonVector(getCoordinates(instantMs));
+        const expected = toHorizonVector(computePosition('moon', instantMs, RIYADH));
+        expect(computeSeparationDeg(actual, expected) * 3600).toBeLessThan(0.5);
+      },
+    ),
+  );
+});
+
+it('rejects a reversed interval', () => {
+  expect(() => createHorizontalTrack('sun', { startMs: 5, endMs: 4 }, RIYADH)).toThrow(
+    'interval.endMs must be at least startMs 5, received 4',
+  );
+});
