@@ -1,11 +1,9 @@
 import { DEGREES_PER_RADIAN, normalizeDegrees } from '../astronomy/angles';
+import type { Vector3 } from '../astronomy/vector';
+import { computeDotProduct, getLength, normalizeVector, scaleVector } from '../astronomy/vector';
 
 /** A vector in the phone's axes: x to the right, y to the top edge, z out of the screen. */
-export interface SensorSample {
-  x: number;
-  y: number;
-  z: number;
-}
+export type SensorSample = Vector3;
 
 /** The Earth's surface field is 22 to 67 µT; the margin covers sensor error. */
 const MIN_FIELD_MICROTESLA = 20;
@@ -18,15 +16,7 @@ const MIN_HORIZONTAL_FIELD_MICROTESLA = 0.5;
 const FLAT_MAX_TILT_DEG = 50;
 const UPRIGHT_MIN_TILT_DEG = 80;
 
-function calculateLength(vector: SensorSample): number {
-  return Math.hypot(vector.x, vector.y, vector.z);
-}
-
-function calculateDotProduct(a: SensorSample, b: SensorSample): number {
-  return a.x * b.x + a.y * b.y + a.z * b.z;
-}
-
-function calculateCrossProduct(a: SensorSample, b: SensorSample): SensorSample {
+function calculateCrossProduct(a: Vector3, b: Vector3): Vector3 {
   return { x: a.y * b.z - a.z * b.y, y: a.z * b.x - a.x * b.z, z: a.x * b.y - a.y * b.x };
 }
 
@@ -35,7 +25,7 @@ function calculateCrossProduct(a: SensorSample, b: SensorSample): SensorSample {
  * upright one and the bottom edge of one held overhead. No single axis serves every posture,
  * because an axis has no azimuth while it is vertical.
  */
-function calculateForwardAxis(up: SensorSample): SensorSample {
+function calculateForwardAxis(up: Vector3): Vector3 {
   const tiltDeg = Math.atan2(Math.hypot(up.x, up.y), Math.abs(up.z)) * DEGREES_PER_RADIAN;
   const tiltFraction = (tiltDeg - FLAT_MAX_TILT_DEG) / (UPRIGHT_MIN_TILT_DEG - FLAT_MAX_TILT_DEG);
   const uprightWeight = Math.min(1, Math.max(0, tiltFraction));
@@ -44,7 +34,7 @@ function calculateForwardAxis(up: SensorSample): SensorSample {
 
 /** iOS reports gravity (z = −1 face up); Android and this module use its opposite (z = +1). */
 export function convertIosAcceleration(sample: SensorSample): SensorSample {
-  return { x: -sample.x, y: -sample.y, z: -sample.z };
+  return scaleVector(sample, -1);
 }
 
 /**
@@ -59,29 +49,24 @@ export function calculateMagneticHeadingDeg(
   magneticField: SensorSample,
   acceleration: SensorSample,
 ): number | null {
-  const gravity = calculateLength(acceleration);
-  if (gravity === 0) return null;
+  if (getLength(acceleration) === 0) return null;
 
-  const up = {
-    x: acceleration.x / gravity,
-    y: acceleration.y / gravity,
-    z: acceleration.z / gravity,
-  };
+  const up = normalizeVector(acceleration);
   const east = calculateCrossProduct(magneticField, up);
-  const hasHorizontalField = calculateLength(east) >= MIN_HORIZONTAL_FIELD_MICROTESLA;
+  const hasHorizontalField = getLength(east) >= MIN_HORIZONTAL_FIELD_MICROTESLA;
   if (!hasHorizontalField) return null;
 
   const north = calculateCrossProduct(up, east);
   const forward = calculateForwardAxis(up);
   const headingRad = Math.atan2(
-    calculateDotProduct(forward, east),
-    calculateDotProduct(forward, north),
+    computeDotProduct(forward, east),
+    computeDotProduct(forward, north),
   );
   return normalizeDegrees(headingRad * DEGREES_PER_RADIAN);
 }
 
 /** False for a strength, in µT, that indicates interference or an uncalibrated sensor. */
 export function isFieldPlausible(magneticField: SensorSample): boolean {
-  const strengthMicrotesla = calculateLength(magneticField);
+  const strengthMicrotesla = getLength(magneticField);
   return strengthMicrotesla >= MIN_FIELD_MICROTESLA && strengthMicrotesla <= MAX_FIELD_MICROTESLA;
 }
