@@ -8,9 +8,10 @@ import type { ReferenceRow } from './check';
 import { CRESCENT_CHECKS } from './crescent-checks';
 import { EVENT_CHECKS } from './event-checks';
 import { POSITION_CHECKS } from './position-checks';
+import { PRAYER_CHECKS } from './prayer-checks';
 import { summarizeMeasurement } from './summary';
 
-const CHECKS = [...POSITION_CHECKS, ...EVENT_CHECKS, ...CRESCENT_CHECKS];
+const CHECKS = [...POSITION_CHECKS, ...EVENT_CHECKS, ...CRESCENT_CHECKS, ...PRAYER_CHECKS];
 const DEFAULT_DIRECTORY = path.join(__dirname, 'reference');
 
 /** Reads a CSV file, or every CSV file of a directory, and adds `file_name` to each row. */
