@@ -1,6 +1,7 @@
 import {
   computeLongitudeJ2000Deg,
   findNearestLongitudeCrossingMs,
+  type Luminary,
 } from '@/domain/astronomy/longitudes';
 import { computeMoonPhase, type MoonPhase } from '@/domain/astronomy/moon-phase';
 import { MS_PER_DAY, type TimeInterval } from '@/domain/time/units';
@@ -13,39 +14,37 @@ import {
   shiftMansionIndex,
 } from './sectors';
 
-export type VisitingBody = 'moon' | 'sun';
-
 /** The time that the Moon or the Sun spends in mansion `index`, from entry to exit. */
 export interface MansionVisit extends TimeInterval {
   index: number;
 }
 
 /** A 28th of the sidereal month and of the sidereal year. Only first estimates use them. */
-const MEAN_VISIT_DURATION_MS: Record<VisitingBody, number> = {
+const MEAN_VISIT_DURATION_MS: Record<Luminary, number> = {
   moon: (27.321662 * MS_PER_DAY) / MANSION_COUNT,
   sun: (365.256363 * MS_PER_DAY) / MANSION_COUNT,
 };
 
-function findEntryMs(body: VisitingBody, index: number, estimateMs: number): number {
-  return Math.round(findNearestLongitudeCrossingMs(body, getSectorStartDeg(index), estimateMs));
+function findEntryMs(body: Luminary, index: number, estimateMs: number): number {
+  return findNearestLongitudeCrossingMs(body, getSectorStartDeg(index), estimateMs);
 }
 
-function findVisitFromEntry(body: VisitingBody, index: number, startMs: number): MansionVisit {
+function findVisitFromEntry(body: Luminary, index: number, startMs: number): MansionVisit {
   const exitEstimateMs = startMs + MEAN_VISIT_DURATION_MS[body];
   return { index, startMs, endMs: findEntryMs(body, shiftMansionIndex(index, 1), exitEstimateMs) };
 }
 
-function findVisitNear(body: VisitingBody, index: number, entryEstimateMs: number): MansionVisit {
+function findVisitNear(body: Luminary, index: number, entryEstimateMs: number): MansionVisit {
   return findVisitFromEntry(body, index, findEntryMs(body, index, entryEstimateMs));
 }
 
 /** Uses the geocentric longitude, so the mansion is the same for every observer. */
-export function findCurrentMansionIndex(body: VisitingBody, instantMs: number): number {
+export function findCurrentMansionIndex(body: Luminary, instantMs: number): number {
   return getMansionIndex(computeLongitudeJ2000Deg(body, instantMs));
 }
 
 /** Returns the visit that contains `instantMs`. */
-export function findCurrentVisit(body: VisitingBody, instantMs: number): MansionVisit {
+export function findCurrentVisit(body: Luminary, instantMs: number): MansionVisit {
   const index = findCurrentMansionIndex(body, instantMs);
   const { startMs, endMs } = findVisitNear(
     body,
@@ -57,11 +56,7 @@ export function findCurrentVisit(body: VisitingBody, instantMs: number): Mansion
 }
 
 /** Returns the visit to mansion `index` that is in progress at `instantMs`, or else the next one. */
-export function findMansionVisit(
-  body: VisitingBody,
-  index: number,
-  instantMs: number,
-): MansionVisit {
+export function findMansionVisit(body: Luminary, index: number, instantMs: number): MansionVisit {
   assertMansionIndex(index);
   const offset = (index - findCurrentMansionIndex(body, instantMs) + MANSION_COUNT) % MANSION_COUNT;
   if (offset === 0) return findCurrentVisit(body, instantMs);
@@ -69,7 +64,7 @@ export function findMansionVisit(
 }
 
 /** Returns the next visit to the same mansion: a sidereal month or year after `visit`. */
-export function findFollowingVisit(body: VisitingBody, visit: MansionVisit): MansionVisit {
+export function findFollowingVisit(body: Luminary, visit: MansionVisit): MansionVisit {
   return findVisitNear(
     body,
     visit.index,
@@ -78,7 +73,7 @@ export function findFollowingVisit(body: VisitingBody, visit: MansionVisit): Man
 }
 
 /** Returns one visit to each mansion in time order, starting with the current one. */
-export function listMansionVisits(body: VisitingBody, instantMs: number): MansionVisit[] {
+export function listMansionVisits(body: Luminary, instantMs: number): MansionVisit[] {
   let visit = findCurrentVisit(body, instantMs);
   const visits = [visit];
   while (visits.length < MANSION_COUNT) {

@@ -56,6 +56,5 @@ export function normalizeDelimitedNames(delimitedNames: string): string {
  * the Arabic article, Persian letter variants, the script of digits and punctuation are ignored.
  */
 export function normalizeSearchText(text: string): string {
-  const name = text.split(NAME_DELIMITER).join(' ');
-  return normalizeDelimitedNames(NAME_DELIMITER + name + NAME_DELIMITER).slice(1, -1);
+  return normalizeDelimitedNames(NAME_DELIMITER + text + NAME_DELIMITER).slice(1, -1);
 }

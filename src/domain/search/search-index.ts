@@ -19,11 +19,24 @@ export interface SearchFields<Entry> {
 
 const ENTRY_SEPARATOR = '\u001e';
 
-/** An article with no separator ("aldabaran"), or one that is still being typed ("ras al"). */
-const IRREGULAR_ARTICLE = /^[ae]l(?=\S{3})| (?:[ae]l?|ا)$/g;
+/** An article without its hyphen, as in "aldabaran". */
+const JOINED_ARTICLE = /^[ae]l(?=\S{3})/;
+
+/** A last word that may be an article still being typed, as in "ras a" and "ras al". */
+const INCOMPLETE_ARTICLE = / (?:[ae]l?|\u0627|\u05d0\u05dc?)$/;
 
 function delimitNames(names: readonly string[]): string {
   return NAME_DELIMITER + names.join(NAME_DELIMITER) + NAME_DELIMITER;
+}
+
+/** In Hermes the overhead of each string call dominates, so all names are normalised together. */
+function normalizeNameLists(nameLists: (readonly string[])[]): string[] {
+  const joinedNames = nameLists.map((names) => delimitNames(names) + ENTRY_SEPARATOR).join('');
+  const searchTexts = normalizeDelimitedNames(joinedNames).split(ENTRY_SEPARATOR).slice(0, -1);
+  if (searchTexts.length !== nameLists.length) {
+    throw new RangeError('getNames must not return a name that contains U+001E');
+  }
+  return searchTexts;
 }
 
 /** Normalises one entry's names ahead of time, without empty names and duplicates. */
@@ -35,12 +48,7 @@ export function createSearchIndex<Entry>(
   entries: readonly Entry[],
   { getNames, getSearchText }: SearchFields<Entry>,
 ): SearchIndex<Entry> {
-  // In Hermes the overhead of each string call dominates, so all names are normalised together.
-  const normalizedNames = getNames
-    ? normalizeDelimitedNames(
-        entries.map((entry) => delimitNames(getNames(entry))).join(ENTRY_SEPARATOR),
-      ).split(ENTRY_SEPARATOR)
-    : [];
+  const normalizedNames = getNames ? normalizeNameLists(entries.map(getNames)) : [];
   const searchTexts = entries.map(
     (entry, index) => (getSearchText?.(entry) ?? '') + (normalizedNames[index] ?? ''),
   );
@@ -70,6 +78,19 @@ function rankMatches<Entry>({ entries, searchTexts }: SearchIndex<Entry>, term: 
   return exactMatches.concat(prefixMatches, wordPrefixMatches, substringMatches);
 }
 
+/** Tries other spellings of `term` only while nothing matches. */
+function findMatches<Entry>(index: SearchIndex<Entry>, term: string): Entry[] {
+  for (const spelling of new Set([
+    term,
+    term.replace(JOINED_ARTICLE, ''),
+    term.replace(/ /g, ''),
+  ])) {
+    const matches = rankMatches(index, spelling);
+    if (matches.length > 0) return matches;
+  }
+  return [];
+}
+
 /**
  * Returns the entries with a name that matches `query`: exact matches, then prefixes, word prefixes
  * and substrings, each in the entries' own order. A query with nothing to compare matches them all.
@@ -78,10 +99,8 @@ export function searchEntries<Entry>(index: SearchIndex<Entry>, query: string): 
   const term = normalizeSearchText(query);
   if (term === '') return index.entries;
 
-  const spellings = new Set([term, term.replace(IRREGULAR_ARTICLE, ''), term.replace(/ /g, '')]);
-  for (const spelling of spellings) {
-    const matches = rankMatches(index, spelling);
-    if (matches.length > 0) return matches;
-  }
-  return [];
+  const matches = findMatches(index, term);
+  if (!INCOMPLETE_ARTICLE.test(term)) return matches;
+  const shorterTermMatches = findMatches(index, term.replace(INCOMPLETE_ARTICLE, ''));
+  return Array.from(new Set(matches.concat(shorterTermMatches)));
 }
