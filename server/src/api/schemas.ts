@@ -52,7 +52,7 @@ export const sightingReportSchema = z
 export const feedQuerySchema = z.object({
   since: z
     .union(
-      [z.iso.datetime({ offset: true }), z.iso.date()],
+      [z.iso.datetime({ offset: true }), z.iso.date(), z.literal('')],
       'must be an ISO 8601 date or date-time, such as 2026-02-16T18:00:00Z',
     )
     .optional()

@@ -3,6 +3,11 @@ export const EXCLUDED_CITY_IDS = new Set([
   10630176, // "Pasragad Branch", listed with 787,878 inhabitants
 ]);
 
+/** Misspelled main names, by GeoNames id. */
+export const CORRECTED_MAIN_NAMES: Record<number, string> = {
+  2550078: 'El Jadida', // listed as "El Jadid"
+};
+
 /** Wrong alternate names, by GeoNames id. */
 export const REMOVED_NAMES: Record<number, string[]> = {
   745044: ['ביזנטיון'], // Istanbul; this name means Byzantium

@@ -3,7 +3,12 @@ import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 
 import type { City } from '../api/schemas.js';
-import { ADDED_NAMES, EXCLUDED_CITY_IDS, REMOVED_NAMES } from './gazetteer-corrections.js';
+import {
+  ADDED_NAMES,
+  CORRECTED_MAIN_NAMES,
+  EXCLUDED_CITY_IDS,
+  REMOVED_NAMES,
+} from './gazetteer-corrections.js';
 
 /** Column indexes of a GeoNames dump: https://download.geonames.org/export/dump/readme.txt */
 const COLUMN = {
@@ -30,6 +35,9 @@ const SEA_CELL_DEM = -9999;
 /** Marks of scholarly romanization (Ţanţā, Al ‘Ayn), in decomposed text. Not ç, ş or accents. */
 const ROMANIZATION_MARKS = /[‘’]|\u0304|\u0323|\u0331|[dhtz]\u0327/i;
 
+/** As an exact match, the code MEC would rank Manta above Mecca for the query "mec". */
+const AIRPORT_CODE = /^[A-Z]{3}$/;
+
 export interface GazetteerCity extends City {
   id: number;
   population: number;
@@ -48,11 +56,12 @@ function isListed(cells: string[]): boolean {
 function toCity(cells: string[]): GazetteerCity {
   const getCell = (column: keyof typeof COLUMN) => cells[COLUMN[column]]!;
   const id = Number(getCell('id'));
-  const name = getCell('name');
+  const name = CORRECTED_MAIN_NAMES[id] ?? getCell('name');
   const asciiName = getCell('asciiName').replaceAll('`', "'");
   const dem = Number(getCell('dem'));
   const alternateNames = getCell('alternateNames')
     .split(',')
+    .filter((alternateName) => !AIRPORT_CODE.test(alternateName))
     .filter((alternateName) => !REMOVED_NAMES[id]?.includes(alternateName));
 
   return {

@@ -9,16 +9,18 @@ export function toNativeSpelling(name: string): string | null {
   return ARABIC_OR_HEBREW_NAME.test(spelling) ? spelling : null;
 }
 
+function countMissingLetters(source: string, target: string): number {
+  return [...source].filter((letter) => !target.includes(letter)).length;
+}
+
 /**
- * GeoNames gives names no language, so this selects the spelling that contains the most letters of
- * the query, then the shortest: مكة from an Arabic keyboard and مکه from a Persian one.
+ * GeoNames gives names no language, so this selects the spelling whose letters are closest to those
+ * of the query: مكة from an Arabic keyboard and مکه from a Persian one.
  */
 export function selectSpelling(spellings: string[], query: string): string | undefined {
-  const countSharedLetters = (spelling: string) =>
-    [...query].filter((letter) => spelling.includes(letter)).length;
-
   return spellings.toSorted(
     (first, second) =>
-      countSharedLetters(second) - countSharedLetters(first) || first.length - second.length,
+      countMissingLetters(query, first) - countMissingLetters(query, second) ||
+      countMissingLetters(first, query) - countMissingLetters(second, query),
   )[0];
 }

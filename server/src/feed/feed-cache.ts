@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
@@ -27,12 +28,24 @@ async function encodeFeed(feed: Feed): Promise<EncodedFeed> {
   };
 }
 
+/** Callers in one event loop iteration share one `load`, which starts after the last of them. */
+function batchCalls<Result>(load: () => Promise<Result>): () => Promise<Result> {
+  let batch: Promise<Result> | null = null;
+  async function runBatch() {
+    await setImmediate();
+    batch = null;
+    return load();
+  }
+  return () => (batch ??= runBatch());
+}
+
 /**
  * Clients share a few cursors, so each response is built and compressed once. Every call reads
  * `generatedAt` from the database for its cache key, so no instance serves a stale response.
  */
 export function createCachedFeedReader(database: Database) {
   const stateQuery = database.select().from(feedState).prepare('select_feed_state');
+  const readState = batchCalls(() => stateQuery.execute());
   const cache = new LRUCache<string, EncodedFeed, { since: Date | null }>({
     max: MAX_CACHE_ENTRIES,
     maxSize: MAX_CACHE_BYTES,
@@ -44,7 +57,7 @@ export function createCachedFeedReader(database: Database) {
   });
 
   return async function readEncodedFeed(since: Date | null): Promise<EncodedFeed> {
-    const [state] = await stateQuery.execute();
+    const [state] = await readState();
     const generatedAtMs = (state?.generatedAt ?? INITIAL_GENERATED_AT).getTime();
     // Clamping selects the same rows, and keeps the year within PostgreSQL's range.
     const clampedSince = since && new Date(Math.min(Math.max(since.getTime(), 0), generatedAtMs));
