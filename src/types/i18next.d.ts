@@ -1,0 +1,7 @@
+import type englishStrings from '@assets/locales/en/app.json';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof englishStrings };
+  }
+}
