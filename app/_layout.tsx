@@ -1,0 +1,2 @@
+export { RenderError as ErrorBoundary } from '@/templates/RenderError';
+export { RootLayout as default } from '@/templates/RootLayout';

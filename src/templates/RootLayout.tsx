@@ -1,0 +1,48 @@
+import { DarkTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router';
+import { useMemo } from 'react';
+
+import { UnsavedDataNotice } from '@/components/UnsavedDataNotice';
+import { useDirection } from '@/hooks/useLanguage';
+import { useNotificationSync } from '@/hooks/useNotificationSync';
+import { useServerSync } from '@/hooks/useServerSync';
+import { useSystemLocaleSync } from '@/hooks/useSystemLocaleSync';
+import { useTheme } from '@/hooks/useTheme';
+import { usePreferencesStore } from '@/stores/preferences.store';
+
+import { StackLayout } from './StackLayout';
+
+export function RootLayout() {
+  const { colors } = useTheme();
+  const direction = useDirection();
+  const isOnboarded = usePreferencesStore((preferences) => preferences.onboarded);
+  const navigationTheme = useMemo(
+    () => ({ ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.surface } }),
+    [colors],
+  );
+
+  useSystemLocaleSync();
+  useNotificationSync();
+  useServerSync();
+
+  return (
+    <LocaleProvider direction={direction}>
+      <ThemeProvider value={navigationTheme}>
+        <StackLayout>
+          <Stack.Protected guard={isOnboarded}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="mansions/[index]" />
+            <Stack.Screen name="objects/[id]" />
+            <Stack.Screen name="crescent" />
+            <Stack.Screen name="favorites" />
+            <Stack.Screen name="places" />
+            <Stack.Screen name="settings" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isOnboarded}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+        </StackLayout>
+        <UnsavedDataNotice />
+      </ThemeProvider>
+    </LocaleProvider>
+  );
+}
