@@ -1,0 +1,10 @@
+export function createHapticsStandIn() {
+  let signalCount = 0;
+
+  return {
+    signalSuccess: () => {
+      signalCount++;
+    },
+    getSignalCount: () => signalCount,
+  };
+}

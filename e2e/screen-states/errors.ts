@@ -1,0 +1,6 @@
+import type { ScreenState } from '../support/screen-state';
+
+export const screenStates: ScreenState[] = [
+  { name: 'not-found', path: '/unknown' },
+  { name: 'storage-unreadable', path: '/', scenario: { storage: 'unreadable' } },
+];

@@ -1,0 +1,53 @@
+import type { Page } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
+
+import type { ScenarioInput } from '../../dev/scenario/scenario';
+import { TEST_SCENARIO } from '../../dev/scenario/scenario';
+
+/** Playwright's `test`, which also fails on an uncaught error in the page. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+    await runTest(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };
+
+/** Tall phones have a notch and a home bar; short ones have a status bar only. */
+async function emulateSafeArea(page: Page) {
+  const insets = page.viewportSize()!.height > 700 ? { top: 47, bottom: 34 } : { top: 20 };
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
+/** Launches the app at `path`, in the test scenario with `overrides`. */
+export async function openApp(page: Page, path: string, overrides: ScenarioInput = {}) {
+  const parameters = Object.entries({ ...TEST_SCENARIO, ...overrides })
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => [name, String(value)]);
+
+  await emulateSafeArea(page);
+  await page.goto(`${path}${path.includes('?') ? '&' : '?'}${new URLSearchParams(parameters)}`);
+  await waitForApp(page);
+}
+
+/** Closes the app and launches it again with what it stored. */
+export async function restartApp(page: Page) {
+  await page.reload();
+  await waitForApp(page);
+}
+
+async function waitForApp(page: Page) {
+  await page.getByRole('button').first().waitFor({ timeout: 60_000 });
+}
+
+/** Moves the phone's clock and returns the app to the foreground. */
+export async function resumeAppAt(page: Page, isoInstant: string) {
+  await page.evaluate((instant) => {
+    window.standIns.clock.setNow(instant);
+    window.standIns.appState.emitForeground();
+  }, isoInstant);
+}
