@@ -1,12 +1,15 @@
 // Character classes are explicit ranges, because Hermes 0.12 has no Unicode property escapes.
 
-/** Latin diacritics, Hebrew points, and Arabic vowel marks with the combining hamza and madda. */
-const COMBINING_MARKS =
-  /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06ed]/g;
+const IGNORED_CHARACTER_RANGES = [
+  '\u0300-\u036f', // Latin diacritics
+  '\u0591-\u05bd\u05bf-\u05c7\u05f3', // Hebrew points and geresh
+  '\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06ed', // Arabic vowel marks, combining hamza and madda
+  '\u0621\u0640', // isolated hamza and tatweel
+  "'`\u02b9-\u02bf\u2018\u2019", // apostrophes
+  '\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069', // joiners and direction controls
+];
 
-/** Apostrophes, geresh, the isolated hamza, tatweel, joiners and direction controls. */
-const IGNORED_CHARACTERS =
-  /['`\u02b9-\u02bf\u2018\u2019\u05f3\u0621\u0640\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+const IGNORED_CHARACTERS = new RegExp(`[${IGNORED_CHARACTER_RANGES.join('')}]`, 'g');
 
 /** White space, dashes and punctuation. */
 const WORD_SEPARATORS =
@@ -43,12 +46,12 @@ export function normalizeDelimitedNames(delimitedNames: string): string {
   return delimitedNames
     .normalize('NFKD')
     .toLowerCase()
-    .replace(COMBINING_MARKS, '')
     .replace(IGNORED_CHARACTERS, '')
     .replace(VARIANTS, (variant) => REPLACEMENT_BY_VARIANT.get(variant) ?? variant)
     .replace(WORD_SEPARATORS, ' ')
     .replace(ARTICLES, '$1')
-    .replace(/ \| ?|\| /g, NAME_DELIMITER);
+    .replaceAll(` ${NAME_DELIMITER}`, NAME_DELIMITER)
+    .replaceAll(`${NAME_DELIMITER} `, NAME_DELIMITER);
 }
 
 /**
