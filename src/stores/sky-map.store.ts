@@ -1,0 +1,40 @@
+import { create } from 'zustand';
+
+import type { ShowOnMapDecision } from '@/domain/catalog/show-on-map';
+import type { SkyObject } from '@/domain/catalog/sky-object';
+
+export interface MapSelection {
+  object: SkyObject;
+  decision: ShowOnMapDecision;
+  /** The instant that `decision` was made for; null for the present. */
+  requestedInstantMs: number | null;
+}
+
+interface SkyMapState {
+  /** Null while the map follows the clock. */
+  fixedInstantMs: number | null;
+  selection: MapSelection | null;
+}
+
+interface SkyMapMutators {
+  setFixedInstant: (fixedInstantMs: number | null) => void;
+  /** Also moves the map to the instant of the selection's decision. */
+  selectObject: (selection: MapSelection) => void;
+  clearSelection: () => void;
+  resetSkyMap: () => void;
+}
+
+const INITIAL_STATE: SkyMapState = { fixedInstantMs: null, selection: null };
+
+/** Not persisted: every launch opens on the live sky. */
+export const useSkyMapStore = create<SkyMapState & SkyMapMutators>()((set) => ({
+  ...INITIAL_STATE,
+  setFixedInstant: (fixedInstantMs) => set({ fixedInstantMs }),
+  selectObject: (selection) => {
+    const { decision, requestedInstantMs } = selection;
+    const fixedInstantMs = 'instantMs' in decision ? decision.instantMs : requestedInstantMs;
+    set({ selection, fixedInstantMs });
+  },
+  clearSelection: () => set({ selection: null }),
+  resetSkyMap: () => set(INITIAL_STATE),
+}));
