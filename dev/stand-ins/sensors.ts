@@ -1,5 +1,5 @@
 import { RADIANS_PER_DEGREE } from '@/domain/astronomy/angles';
-import type { CompassSample } from '@/services/sensors.service';
+import type { CompassSample } from '@/domain/compass/compass-reading';
 
 import type { Scenario } from '../scenario/scenario';
 

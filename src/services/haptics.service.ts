@@ -5,5 +5,8 @@ export interface HapticsService {
 }
 
 export const deviceHaptics: HapticsService = {
-  signalSuccess: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  signalSuccess: () => {
+    // A haptic only repeats what the screen shows, so a phone that cannot play it loses nothing.
+    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(() => undefined);
+  },
 };

@@ -1,23 +1,22 @@
 import { Accelerometer, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 
+import type { CompassSample } from '@/domain/compass/compass-reading';
 import type { SensorSample } from '@/domain/compass/heading';
 import { convertIosAcceleration } from '@/domain/compass/heading';
-
-export interface CompassSample {
-  /** In microtesla. */
-  magneticField: SensorSample;
-  /** In g, with z = +1 when the phone lies face up. */
-  acceleration: SensorSample;
-}
 
 export interface SensorsService {
   /** Returns the function that unsubscribes. Without a magnetometer, `listener` is never called. */
   subscribeToCompass: (listener: (sample: CompassSample) => void) => () => void;
 }
 
+const SAMPLE_INTERVAL_MS = 50;
+
 export const deviceSensors: SensorsService = {
   subscribeToCompass: (listener) => {
+    Accelerometer.setUpdateInterval(SAMPLE_INTERVAL_MS);
+    Magnetometer.setUpdateInterval(SAMPLE_INTERVAL_MS);
+
     let acceleration: SensorSample | null = null;
     const subscriptions = [
       Accelerometer.addListener((sample) => {
