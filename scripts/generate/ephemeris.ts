@@ -71,7 +71,8 @@ function buildPlanetOrbit(
 }
 
 function buildMoonOrbit(): OrbitSeries {
-  const source = elpMoon as SourceOrbit;
+  // astronomia declares its empty list of T³ latitude terms as undefined[].
+  const source: SourceOrbit = { ...elpMoon, B: { ...elpMoon.B, 3: [] } };
   // The mean longitude W1 is a polynomial: each coefficient becomes a term of zero frequency.
   const longitudeRows = elpMoon.W1.map((coefficientRad, power) => [
     [coefficientRad / RADIANS_PER_ARCSEC, Math.PI / 2, 0, 0],
