@@ -1,8 +1,9 @@
 export function createSystemSettingsStandIn() {
-  const openedPages: string[] = [];
+  const openedPages: ('app' | 'exactAlarm')[] = [];
 
   return {
     openAppSettings: () => Promise.resolve(void openedPages.push('app')),
+    openExactAlarmSettings: () => Promise.resolve(void openedPages.push('exactAlarm')),
     getOpenedPages: () => openedPages,
   };
 }
