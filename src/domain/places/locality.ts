@@ -1,12 +1,10 @@
 /** Derives what coordinates imply from bundled data alone, so that they never leave the phone. */
-import type { Language } from '../language';
 import { calculateDistanceKm } from '../qibla/great-circle';
 import { listCountryTimeZones } from '../time/time-zone';
 import type { City } from './load-cities';
 import { loadCities } from './load-cities';
 import { loadCountryCoder } from './load-country-coder';
 import type { PlaceDraft } from './place';
-import { PLACE_LIMITS } from './place';
 import { isKnownRegion } from './regions';
 
 export type Coordinates = Pick<PlaceDraft, 'lat' | 'lon'>;
@@ -18,7 +16,15 @@ export interface Locality {
   nearbyCity: City | null;
 }
 
-const NAMING_RADIUS_KM = 25;
+/** Points within this distance of each other count as one locality. */
+export const LOCALITY_RADIUS_KM = 25;
+
+export function calculateSeparationKm(first: Coordinates, second: Coordinates): number {
+  return calculateDistanceKm(
+    { latitudeDeg: first.lat, longitudeDeg: first.lon },
+    { latitudeDeg: second.lat, longitudeDeg: second.lon },
+  );
+}
 
 function findCountryCode({ lat, lon }: Coordinates): string | null {
   const { iso1A2Code } = loadCountryCoder();
@@ -32,19 +38,15 @@ function findCountryCode({ lat, lon }: Coordinates): string | null {
 
 /** Returns the nearest city within `radiusKm`, preferring any in `countryCode` to the others. */
 function findNearestCity(
-  { lat, lon }: Coordinates,
+  coordinates: Coordinates,
   countryCode: string | null,
   radiusKm: number,
 ): City | null {
-  const origin = { latitudeDeg: lat, longitudeDeg: lon };
   const findNearestAmong = (cities: readonly City[]) => {
     let nearestCity: City | null = null;
     let nearestDistanceKm = radiusKm;
     for (const city of cities) {
-      const distanceKm = calculateDistanceKm(origin, {
-        latitudeDeg: city.lat,
-        longitudeDeg: city.lon,
-      });
+      const distanceKm = calculateSeparationKm(coordinates, city);
       if (distanceKm <= nearestDistanceKm) {
         nearestCity = city;
         nearestDistanceKm = distanceKm;
@@ -66,7 +68,7 @@ function isCountryTimeZone(countryCode: string | null, timeZone: string): boolea
 
 export function findLocality(coordinates: Coordinates, deviceTimeZone: string | null): Locality {
   const countryCode = findCountryCode(coordinates);
-  const nearbyCity = findNearestCity(coordinates, countryCode, NAMING_RADIUS_KM);
+  const nearbyCity = findNearestCity(coordinates, countryCode, LOCALITY_RADIUS_KM);
 
   if (deviceTimeZone !== null) {
     // The borders follow de facto control; the phone's zone tells whose announcements apply.
@@ -79,34 +81,4 @@ export function findLocality(coordinates: Coordinates, deviceTimeZone: string | 
   }
   const { timeZone } = findNearestCity(coordinates, countryCode, Infinity)!;
   return { countryCode, timeZone, nearbyCity };
-}
-
-interface GpsDraftOptions {
-  deviceTimeZone: string | null;
-  language: Language;
-  /** The name of a fix with no city nearby. */
-  fallbackName: string;
-}
-
-/**
- * The draft keeps the fix's own coordinates. A nearby city names it, and supplies the elevation of
- * a fix that has none: at sea level, Jordan's method would put Amman's Maghrib minutes early.
- */
-export function createGpsDraft(
-  fix: Coordinates & { elevationM: number | null },
-  { deviceTimeZone, language, fallbackName }: GpsDraftOptions,
-): PlaceDraft {
-  const { countryCode, timeZone, nearbyCity } = findLocality(fix, deviceTimeZone);
-  const elevationM = Math.round(fix.elevationM ?? nearbyCity?.elevationM ?? 0);
-  const { min, max } = PLACE_LIMITS.elevationM;
-  return {
-    name: nearbyCity?.names[language] ?? fallbackName,
-    lat: fix.lat,
-    lon: fix.lon,
-    // A fix taken in flight lies above the highest elevation that a place may have.
-    elevationM: Math.min(max, Math.max(min, elevationM)),
-    timeZone,
-    countryCode,
-    source: 'gps',
-  };
 }

@@ -70,7 +70,7 @@ describe('parseCoordinate', () => {
   });
 
   it.each([
-    ['  ', 'lat', 'required'],
+    ['  ', 'lat', 'notCoordinate'],
     ['abc', 'lat', 'notCoordinate'],
     ['33.5.1', 'lat', 'notCoordinate'],
     ['1e2', 'lon', 'notCoordinate'],

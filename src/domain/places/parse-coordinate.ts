@@ -13,18 +13,26 @@ export interface ParsedCoordinate {
 }
 
 export type CoordinateError =
-  | 'required'
-  | 'notCoordinate'
-  | 'sexagesimalRange'
-  | 'signConflict'
-  | 'latHemisphere'
-  | 'lonHemisphere';
+  'notCoordinate' | 'sexagesimalRange' | 'signConflict' | 'latHemisphere' | 'lonHemisphere';
 
 /** Hemisphere names and their abbreviations in the six languages. */
 const HEMISPHERE_NAMES: Record<Axis, { positive: string[]; negative: string[] }> = {
   lat: {
-    positive: ['n', 'north', 'nord', 'k', 'kuzey', 'ش', 'شمال', 'شمالا', 'شمالی', 'צ', 'צפון'],
-    negative: ['s', 'south', 'sud', 'g', 'güney', 'ج', 'جنوب', 'جنوبا', 'جنوبی', 'ד', 'דרום'],
+    positive: [
+      'n',
+      'north',
+      'nord',
+      'k',
+      'kuzey',
+      'ش',
+      'شمال',
+      'شمالا',
+      'شمالی',
+      'צ',
+      'צפ',
+      'צפון',
+    ],
+    negative: ['s', 'south', 'sud', 'g', 'güney', 'ج', 'جنوب', 'جنوبا', 'جنوبی', 'ד', 'דר', 'דרום'],
   },
   lon: {
     positive: ['e', 'east', 'est', 'd', 'doğu', 'ش', 'ق', 'شرق', 'شرقا', 'شرقی', 'מז', 'מזרח'],
@@ -82,11 +90,8 @@ export function parseCoordinate(
   text: string,
   axis: Axis,
 ): ParseResult<ParsedCoordinate, CoordinateError> {
-  const normalizedText = normalizeCoordinateText(text);
-  if (normalizedText === '') return { isValid: false, cause: 'required' };
-
   const [, prefix, signSymbol, degrees, minutes, seconds, suffix] =
-    COORDINATE.exec(normalizedText) ?? [];
+    COORDINATE.exec(normalizeCoordinateText(text)) ?? [];
   if (degrees === undefined || (prefix && suffix))
     return { isValid: false, cause: 'notCoordinate' };
 
@@ -109,6 +114,11 @@ export function parseCoordinate(
     return { isValid: false, cause: 'signConflict' };
   }
   return { isValid: true, value: { magnitudeDeg: magnitude.value, sign } };
+}
+
+export function getHemisphere(axis: Axis, signedValue: number): 'n' | 's' | 'e' | 'w' {
+  if (axis === 'lat') return signedValue < 0 ? 's' : 'n';
+  return signedValue < 0 ? 'w' : 'e';
 }
 
 export function toSignedDegrees(

@@ -56,18 +56,18 @@ describe('placeFormSchema', () => {
   it('reports every missing field of an empty form', () => {
     expect(listErrors(EMPTY_PLACE_FORM)).toEqual([
       'nameRequired',
-      'required',
-      'required',
+      'notCoordinate',
+      'notCoordinate',
       'timeZoneRequired',
     ]);
   });
 
   it.each<[string, Partial<PlaceFormValues>]>([
     ['nameLength', { name: 'x'.repeat(41) }],
-    ['latRange', { lat: { text: '90.01', sign: -1 } }],
-    ['lonRange', { lon: { text: '180.01', sign: 1 } }],
-    ['elevationRange', { elevationM: '9001' }],
-    ['elevationRange', { elevationM: '-501' }],
+    ['range', { lat: { text: '90.01', sign: -1 } }],
+    ['range', { lon: { text: '180.01', sign: 1 } }],
+    ['range', { elevationM: '9001' }],
+    ['range', { elevationM: '-501' }],
     ['timeZoneRequired', { timeZone: 'Asia/Nowhere' }],
   ])('reports %s for %j', (expectedError, overrides) => {
     expect(listErrors(overrides)).toEqual([expectedError]);

@@ -12,14 +12,7 @@ import { placeDraftSchema } from './place';
 
 /** Every issue of `placeFormSchema` has one of these codes as its message. */
 export type PlaceFormError =
-  | CoordinateError
-  | ElevationError
-  | 'nameRequired'
-  | 'nameLength'
-  | 'latRange'
-  | 'lonRange'
-  | 'elevationRange'
-  | 'timeZoneRequired';
+  CoordinateError | ElevationError | 'nameRequired' | 'nameLength' | 'range' | 'timeZoneRequired';
 
 /** About one centimetre, so that editing a place's name does not move it. */
 const COORDINATE_DECIMAL_COUNT = 7;
@@ -56,7 +49,7 @@ const createCoordinateSchema = (axis: Axis) =>
     const result = parsed.isValid
       ? { ...parsed, value: toSignedDegrees(parsed.value, sign) }
       : parsed;
-    return applyDraftRule(result, draftRules[axis], `${axis}Range`, context);
+    return applyDraftRule(result, draftRules[axis], 'range', context);
   });
 
 export const placeFormSchema = placeDraftSchema.extend({
@@ -69,7 +62,7 @@ export const placeFormSchema = placeDraftSchema.extend({
   elevationM: z
     .string()
     .transform((text, context) =>
-      applyDraftRule(parseElevation(text), draftRules.elevationM, 'elevationRange', context),
+      applyDraftRule(parseElevation(text), draftRules.elevationM, 'range', context),
     ),
   timeZone: z
     .string()
