@@ -66,13 +66,13 @@ export function computeDotProduct(a: Vector3, b: Vector3): number {
   return a.x * b.x + a.y * b.y + a.z * b.z;
 }
 
+export function computeCrossProduct(a: Vector3, b: Vector3): Vector3 {
+  return { x: a.y * b.z - a.z * b.y, y: a.z * b.x - a.x * b.z, z: a.x * b.y - a.y * b.x };
+}
+
 /** Returns the angle between vectors of any length. Unlike acos, atan2 is exact near 0° and 180°. */
 export function computeSeparationDeg(a: Vector3, b: Vector3): number {
-  const crossProduct = {
-    x: a.y * b.z - a.z * b.y,
-    y: a.z * b.x - a.x * b.z,
-    z: a.x * b.y - a.y * b.x,
-  };
+  const crossProduct = computeCrossProduct(a, b);
   return Math.atan2(getLength(crossProduct), computeDotProduct(a, b)) * DEGREES_PER_RADIAN;
 }
 

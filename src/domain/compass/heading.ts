@@ -1,6 +1,12 @@
 import { DEGREES_PER_RADIAN, normalizeDegrees } from '../astronomy/angles';
 import type { Vector3 } from '../astronomy/vector';
-import { computeDotProduct, getLength, normalizeVector, scaleVector } from '../astronomy/vector';
+import {
+  computeCrossProduct,
+  computeDotProduct,
+  getLength,
+  normalizeVector,
+  scaleVector,
+} from '../astronomy/vector';
 
 /** A vector in the phone's axes: x to the right, y to the top edge, z out of the screen. */
 export type SensorSample = Vector3;
@@ -15,10 +21,6 @@ const MIN_HORIZONTAL_FIELD_MICROTESLA = 0.5;
 /** Tilts of the screen from level between which the forward axis moves from top edge to back. */
 const FLAT_MAX_TILT_DEG = 50;
 const UPRIGHT_MIN_TILT_DEG = 80;
-
-function calculateCrossProduct(a: Vector3, b: Vector3): Vector3 {
-  return { x: a.y * b.z - a.z * b.y, y: a.z * b.x - a.x * b.z, z: a.x * b.y - a.y * b.x };
-}
 
 /**
  * Returns the axis that points where the user faces: the top edge of a flat phone, the back of an
@@ -52,11 +54,11 @@ export function calculateMagneticHeadingDeg(
   if (getLength(acceleration) === 0) return null;
 
   const up = normalizeVector(acceleration);
-  const east = calculateCrossProduct(magneticField, up);
+  const east = computeCrossProduct(magneticField, up);
   const hasHorizontalField = getLength(east) >= MIN_HORIZONTAL_FIELD_MICROTESLA;
   if (!hasHorizontalField) return null;
 
-  const north = calculateCrossProduct(up, east);
+  const north = computeCrossProduct(up, east);
   const forward = calculateForwardAxis(up);
   const headingRad = Math.atan2(
     computeDotProduct(forward, east),
