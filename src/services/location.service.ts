@@ -9,7 +9,8 @@ export interface LocationFix {
 }
 
 /** `timeout` covers every way in which a permitted request yields no position. */
-export type LocationFailure = 'denied' | 'disabled' | 'timeout';
+export const LOCATION_FAILURES = ['denied', 'disabled', 'timeout'] as const;
+export type LocationFailure = (typeof LOCATION_FAILURES)[number];
 
 export type LocationResult = { status: 'located'; fix: LocationFix } | { status: LocationFailure };
 

@@ -2,7 +2,11 @@ import type { Language } from '../language';
 import type { SearchIndex } from '../search/search-index';
 import { createSearchIndex } from '../search/search-index';
 import type { City } from './load-cities';
+import { calculateSeparationKm } from './locality';
 import type { PlaceDraft } from './place';
+
+/** Both lists come from GeoNames, so two rows for one city have the same coordinates. */
+const SAME_CITY_RADIUS_KM = 0.1;
 
 export function createCitySearchIndex(cities: readonly City[]): SearchIndex<City> {
   return createSearchIndex(cities, { getSearchText: (city) => city.searchText });
@@ -18,4 +22,15 @@ export function createCityDraft(city: City, language: Language): PlaceDraft {
     countryCode: city.countryCode,
     source: 'search',
   };
+}
+
+/** Lists the bundled matches, whose names are translated, then the server's other cities. */
+export function mergeCityDrafts(
+  bundledDrafts: PlaceDraft[],
+  onlineDrafts: PlaceDraft[],
+): PlaceDraft[] {
+  const otherDrafts = onlineDrafts.filter((onlineDraft) =>
+    bundledDrafts.every((draft) => calculateSeparationKm(draft, onlineDraft) > SAME_CITY_RADIUS_KM),
+  );
+  return [...bundledDrafts, ...otherDrafts];
 }

@@ -1,0 +1,1 @@
+export { OnboardingCity as default } from '@/templates/OnboardingCity';

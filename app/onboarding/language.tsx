@@ -1,0 +1,1 @@
+export { OnboardingLanguage as default } from '@/templates/OnboardingLanguage';

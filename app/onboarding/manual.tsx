@@ -1,0 +1,1 @@
+export { OnboardingManual as default } from '@/templates/OnboardingManual';

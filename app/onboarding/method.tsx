@@ -1,0 +1,1 @@
+export { OnboardingMethod as default } from '@/templates/OnboardingMethod';

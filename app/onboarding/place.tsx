@@ -1,0 +1,1 @@
+export { OnboardingPlace as default } from '@/templates/OnboardingPlace';

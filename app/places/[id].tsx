@@ -1,0 +1,1 @@
+export { EditPlace as default } from '@/templates/EditPlace';

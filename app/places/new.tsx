@@ -1,0 +1,1 @@
+export { NewPlace as default } from '@/templates/NewPlace';

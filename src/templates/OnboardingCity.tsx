@@ -1,0 +1,26 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { CitySearch } from '@/components/places/CitySearch';
+import { FormScreen } from '@/components/places/FormScreen';
+import { useOnboardingPlace } from '@/hooks/useOnboardingPlace';
+
+export function OnboardingCity() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { choosePlace } = useOnboardingPlace();
+
+  return (
+    <FormScreen title={t('places.chooseCity')}>
+      <CitySearch isInitiallyOpen onSelect={choosePlace} />
+      <Button
+        variant="secondary"
+        icon="pencil-outline"
+        label={t('onboarding.place.enterCoordinates')}
+        onPress={() => router.navigate('/onboarding/manual')}
+        className="mt-auto"
+      />
+    </FormScreen>
+  );
+}
