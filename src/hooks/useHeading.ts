@@ -22,7 +22,7 @@ export interface CompassState {
 type HeadingListener = (headingDeg: number) => void;
 
 export interface Heading extends CompassState {
-  /** From true north, unwrapped (359° is followed by 361°). Valid while `status` is `active`. */
+  /** From true north, unwrapped (359° is followed by 361°). 0 when `unavailable`. */
   headingDeg: SharedValue<number>;
   /** Reports the heading a few times a second, for text. Returns the function that unsubscribes. */
   subscribeToHeading: (listener: HeadingListener) => () => void;
@@ -73,10 +73,10 @@ export function useHeading(observer: Observer | null, isEnabled: boolean): Headi
         listenersRef.current.forEach((listener) => listener(trueHeadingDeg));
       }
 
-      const timeout = setTimeout(
-        () => publishState({ ...WAITING_STATE, status: 'unavailable' }),
-        FIRST_SAMPLE_TIMEOUT_MS,
-      );
+      const timeout = setTimeout(() => {
+        headingDeg.set(0);
+        publishState({ ...WAITING_STATE, status: 'unavailable' });
+      }, FIRST_SAMPLE_TIMEOUT_MS);
       const unsubscribe = sensors.subscribeToCompass((sample) => {
         clearTimeout(timeout);
         reading = updateCompassReading(reading, sample, clock.getNowMs());

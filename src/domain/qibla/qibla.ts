@@ -2,7 +2,7 @@ import type { GeographicPoint } from './great-circle';
 import { calculateBearingDeg, calculateDistanceKm } from './great-circle';
 
 /** At the Kaaba and its antipode every direction is equally short; a pole has no north. */
-type SingularityKind = 'kaaba' | 'antipode' | 'pole';
+export type SingularityKind = 'kaaba' | 'antipode' | 'pole';
 
 export type Qibla =
   | { kind: 'bearing'; bearingDeg: number; distanceKm: number }

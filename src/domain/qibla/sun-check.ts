@@ -3,6 +3,8 @@ import { normalizeDegrees } from '../astronomy/angles';
 import { findAzimuthCrossingsMs } from '../astronomy/events';
 import type { Observer } from '../astronomy/observer';
 import { computePosition } from '../astronomy/positions';
+import { addDays } from '../time/civil-date';
+import { getDayInterval, toCivilDate } from '../time/time-zone';
 import type { TimeInterval } from '../time/units';
 import type { Turn } from './alignment';
 import { calculateTurn } from './alignment';
@@ -17,6 +19,11 @@ export interface SunAlignment {
   /** `sun`: the Sun stands over the Qibla. `shadow`: it is opposite, so shadows point there. */
   kind: 'sun' | 'shadow';
   instantMs: number;
+}
+
+export interface SunCheck {
+  position: QiblaFromSun | null;
+  nextAlignment: (SunAlignment & { day: 'today' | 'tomorrow' }) | null;
 }
 
 /** Returns null while the Sun is below the horizon. */
@@ -51,4 +58,25 @@ export function findSunAlignment(
 
   const shadowMs = findDaytimeCrossingMs(observer, normalizeDegrees(bearingDeg + 180), interval);
   return shadowMs === undefined ? null : { kind: 'shadow', instantMs: shadowMs };
+}
+
+/** Returns the Sun's position now, and its alignment in the rest of today or else tomorrow. */
+export function calculateSunCheck(
+  observer: Observer,
+  bearingDeg: number,
+  nowMs: number,
+  timeZone: string,
+): SunCheck {
+  const position = locateQiblaFromSun(observer, bearingDeg, nowMs);
+  const tomorrow = getDayInterval(addDays(toCivilDate(nowMs, timeZone), 1), timeZone);
+  const restOfToday = { startMs: nowMs, endMs: tomorrow.startMs };
+
+  const todayAlignment = findSunAlignment(observer, bearingDeg, restOfToday);
+  if (todayAlignment) return { position, nextAlignment: { ...todayAlignment, day: 'today' } };
+
+  const tomorrowAlignment = findSunAlignment(observer, bearingDeg, tomorrow);
+  return {
+    position,
+    nextAlignment: tomorrowAlignment && { ...tomorrowAlignment, day: 'tomorrow' },
+  };
 }

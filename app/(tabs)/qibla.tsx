@@ -1,0 +1,1 @@
+export { Qibla as default } from '@/templates/Qibla';

@@ -1,0 +1,85 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Place } from '@/domain/places/place';
+import { toObserver } from '@/domain/places/place';
+import { calculateSunCheck } from '@/domain/qibla/sun-check';
+import type { Heading } from '@/hooks/useHeading';
+import { useNow } from '@/hooks/useNow';
+import { useQiblaAlignment } from '@/hooks/useQiblaAlignment';
+
+import { InlineNotice } from '../InlineNotice';
+import { CalibrationNotice } from './CalibrationNotice';
+import { QiblaDial } from './QiblaDial';
+import { QiblaMetrics } from './QiblaMetrics';
+import { SunCheckNotice } from './SunCheckNotice';
+import { TurnHint } from './TurnHint';
+
+/** The header, hint, metrics, one notice and the tab bar, at the default text size. */
+const HEIGHT_AROUND_DIAL = 350;
+const MIN_DIAL_SIZE = 240;
+const MAX_DIAL_SIZE = 430;
+
+/** Follows the window rather than the content, so that a change of notice does not resize it. */
+function useDialSize(): number {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const freeHeight = height - insets.top - insets.bottom - HEIGHT_AROUND_DIAL;
+  return Math.min(width, MAX_DIAL_SIZE, Math.max(MIN_DIAL_SIZE, freeHeight));
+}
+
+interface QiblaCompassProps {
+  place: Place;
+  bearingDeg: number;
+  distanceKm: number;
+  heading: Heading;
+}
+
+export function QiblaCompass({ place, bearingDeg, distanceKm, heading }: QiblaCompassProps) {
+  const { t } = useTranslation();
+  const nowMs = useNow();
+  const dialSize = useDialSize();
+  const isAligned = useQiblaAlignment(heading, bearingDeg);
+  const sunCheck = useMemo(
+    () => calculateSunCheck(toObserver(place), bearingDeg, nowMs, place.timeZone),
+    [place, bearingDeg, nowMs],
+  );
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      showsVerticalScrollIndicator={false}
+      contentContainerClassName="grow justify-between"
+    >
+      <TurnHint heading={heading} bearingDeg={bearingDeg} isAligned={isAligned} />
+      {/* The corners of the rotating layers reach outside the dial's frame. */}
+      <View className="items-center overflow-hidden">
+        <QiblaDial
+          size={dialSize}
+          bearingDeg={bearingDeg}
+          sunAzimuthDeg={sunCheck.position?.sunAzimuthDeg ?? null}
+          headingDeg={heading.headingDeg}
+          status={heading.status}
+          isAligned={isAligned && !heading.isAccuracyLow}
+        />
+      </View>
+      <QiblaMetrics placeName={place.name} bearingDeg={bearingDeg} distanceKm={distanceKm} />
+      <View className="gap-2 p-3">
+        {heading.isAccuracyLow ? (
+          <CalibrationNotice />
+        ) : (
+          <SunCheckNotice sunCheck={sunCheck} timeZone={place.timeZone} />
+        )}
+        {heading.isApproximate && (
+          <InlineNotice
+            icon="magnet"
+            title={t('qibla.approximate.title')}
+            message={t('qibla.approximate.message')}
+          />
+        )}
+      </View>
+    </ScrollView>
+  );
+}
