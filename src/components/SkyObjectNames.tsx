@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useLanguage } from '@/hooks/useLanguage';
+
+import type { AppTextProps } from './AppText';
+import { AppText } from './AppText';
+import { HeritageText } from './HeritageText';
+
+const ARABIC_FONT_SIZE = { min: 17, max: 24 };
+/** A longer name is set smaller, in proportion. */
+const FULL_SIZE_CHARACTER_COUNT = 11;
+
+/** An Arabic name in the size of a list row. */
+export function RowArabicName({ name, align }: { name: string } & Pick<AppTextProps, 'align'>) {
+  const { min, max } = ARABIC_FONT_SIZE;
+  const fontSize = Math.round(max * Math.min(1, FULL_SIZE_CHARACTER_COUNT / name.length));
+  return (
+    // Phones clip glyphs to the text's box, and Amiri's madda reaches beyond its advance width.
+    <HeritageText
+      fontSize={Math.max(min, fontSize)}
+      align={align}
+      className="-mx-1 -mb-0.5 -mt-1.5 shrink px-1"
+    >
+      {name}
+    </HeritageText>
+  );
+}
+
+interface SkyObjectNamesProps {
+  /** In the interface language. */
+  name: string;
+  nameArabic: string | null;
+  /** A small mark after the name. */
+  nameMark?: ReactNode;
+  /** Short lines at the end of the row, under the Arabic name. */
+  captions?: readonly string[];
+  /** The lines under the name. */
+  children: ReactNode;
+}
+
+/** The text of a sky object's row. In Arabic the Amiri name leads; elsewhere it ends the row. */
+export function SkyObjectNames({
+  name,
+  nameArabic,
+  nameMark,
+  captions = [],
+  children,
+}: SkyObjectNamesProps) {
+  const isArabic = useLanguage() === 'ar';
+
+  return (
+    <View className="flex-1 flex-row items-center gap-2">
+      <View className="flex-1">
+        <View className="flex-row items-center gap-1.5">
+          {isArabic && nameArabic !== null ? (
+            <RowArabicName name={name} />
+          ) : (
+            <AppText weight="medium" className="shrink">
+              {name}
+            </AppText>
+          )}
+          {nameMark}
+        </View>
+        {children}
+      </View>
+      <View className="max-w-[46%] items-end">
+        {!isArabic && nameArabic !== null && <RowArabicName name={nameArabic} align="end" />}
+        {captions.map((caption) => (
+          <AppText key={caption} variant="caption" color="textTertiary" align="end">
+            {caption}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+}
