@@ -1,0 +1,1 @@
+export { AsrSchoolSettings as default } from '@/templates/AsrSchoolSettings';

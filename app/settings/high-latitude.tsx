@@ -1,0 +1,1 @@
+export { HighLatitudeSettings as default } from '@/templates/HighLatitudeSettings';

@@ -1,0 +1,1 @@
+export { HijriDateSettings as default } from '@/templates/HijriDateSettings';

@@ -1,0 +1,1 @@
+export { MethodSettings as default } from '@/templates/MethodSettings';

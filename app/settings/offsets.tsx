@@ -1,0 +1,1 @@
+export { OffsetSettings as default } from '@/templates/OffsetSettings';

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { usePreferencesStore } from '@/stores/preferences.store';
+
+import { SwitchRow } from '../SwitchRow';
+import { DeleteDataRow } from './DeleteDataRow';
+import { SettingsGroup } from './SettingsGroup';
+
+export function DataGroup() {
+  const { t } = useTranslation();
+  const diagnostics = usePreferencesStore((preferences) => preferences.diagnostics);
+  const setDiagnostics = usePreferencesStore((preferences) => preferences.setDiagnostics);
+
+  return (
+    <SettingsGroup title={t('settings.groups.data')}>
+      <SwitchRow
+        icon="chart-line"
+        title={t('settings.diagnostics.title')}
+        subtitle={t('settings.diagnostics.hint')}
+        isOn={diagnostics}
+        onChange={setDiagnostics}
+      />
+      <DeleteDataRow />
+    </SettingsGroup>
+  );
+}

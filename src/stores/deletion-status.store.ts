@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+
+interface DeletionStatusStore {
+  /** Whether the last "Delete all my data" may have left a stored key or a notification. */
+  hasDeletionFailed: boolean;
+  setDeletionFailed: (hasDeletionFailed: boolean) => void;
+}
+
+export const useDeletionStatusStore = create<DeletionStatusStore>()((set) => ({
+  hasDeletionFailed: false,
+  setDeletionFailed: (hasDeletionFailed) => set({ hasDeletionFailed }),
+}));
