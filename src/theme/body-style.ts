@@ -27,23 +27,26 @@ export const MARE_STOPS = [
 ];
 
 /**
- * Returns the SVG path of the lit part of a disc of radius 1 at the origin. `brightLimbAngleDeg`
- * is the direction of the Sun on screen, clockwise from the positive x axis.
+ * Returns the SVG path of the lit part of `disc`. `brightLimbAngleDeg` is the direction of the Sun
+ * on screen, clockwise from the positive x axis.
  */
 export function createMoonPhasePath(
   illuminatedFraction: number,
   brightLimbAngleDeg: number,
+  disc = { x: 0, y: 0, radius: 1 },
 ): string {
+  const { x, y, radius } = disc;
   const angleRad = (brightLimbAngleDeg * Math.PI) / 180;
-  const hornX = Math.sin(angleRad);
-  const hornY = -Math.cos(angleRad);
-  const firstHorn = `${hornX.toFixed(5)},${hornY.toFixed(5)}`;
-  const secondHorn = `${(-hornX).toFixed(5)},${(-hornY).toFixed(5)}`;
-  const terminatorRadius = Math.abs(2 * illuminatedFraction - 1).toFixed(5);
+  const hornX = radius * Math.sin(angleRad);
+  const hornY = -radius * Math.cos(angleRad);
+  const firstHorn = `${(x + hornX).toFixed(5)},${(y + hornY).toFixed(5)}`;
+  const secondHorn = `${(x - hornX).toFixed(5)},${(y - hornY).toFixed(5)}`;
+  const terminatorRadius = (radius * Math.abs(2 * illuminatedFraction - 1)).toFixed(5);
   const terminatorSweep = illuminatedFraction > 0.5 ? 1 : 0;
+  const rotationDeg = brightLimbAngleDeg.toFixed(3);
   return [
     `M${firstHorn}`,
-    `A1,1 0 0 1 ${secondHorn}`,
-    `A${terminatorRadius},1 ${brightLimbAngleDeg.toFixed(3)} 0 ${terminatorSweep} ${firstHorn}Z`,
+    `A${radius},${radius} 0 0 1 ${secondHorn}`,
+    `A${terminatorRadius},${radius} ${rotationDeg} 0 ${terminatorSweep} ${firstHorn}Z`,
   ].join('');
 }
