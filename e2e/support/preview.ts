@@ -20,8 +20,14 @@ function findChromium() {
 
 export const CHROMIUM_LAUNCH_OPTIONS = {
   executablePath: findChromium(),
-  // Phones neither hint glyphs nor colour their edges.
-  args: ['--disable-gpu', '--disable-lcd-text', '--font-render-hinting=none'],
+  args: [
+    '--disable-gpu',
+    // Phones neither hint glyphs nor colour their edges.
+    '--disable-lcd-text',
+    '--font-render-hinting=none',
+    // Chromium otherwise renders its address bar for every test, which doubles their duration.
+    '--disable-features=InitialWebUI,WebUIOmniboxPopup,WebUIOmniboxAimPopup',
+  ],
 };
 
 export const PHONE_OPTIONS = { viewport: { width: 390, height: 844 }, hasTouch: true };

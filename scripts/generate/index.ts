@@ -2,6 +2,7 @@
 import { generateCities } from './cities';
 import { generateConstellations } from './constellations';
 import { generateEphemeris } from './ephemeris';
+import { generateLicenses } from './licenses';
 import { generateMansions } from './mansions';
 import { generateMilkyWay } from './milky-way';
 import { generateNamedStars } from './named-stars';
@@ -14,6 +15,7 @@ generateUmmAlQura();
 generateCities();
 generateRegions();
 generateMilkyWay();
+generateLicenses();
 
 const stars = readStars();
 generateStars(stars);

@@ -1,6 +1,7 @@
 import { DarkTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router';
 import { useMemo } from 'react';
 
+import { DeletionFailedNotice } from '@/components/settings/DeletionFailedNotice';
 import { UnsavedDataNotice } from '@/components/UnsavedDataNotice';
 import { useDirection } from '@/hooks/useLanguage';
 import { useNotificationSync } from '@/hooks/useNotificationSync';
@@ -42,6 +43,7 @@ export function RootLayout() {
           </Stack.Protected>
         </StackLayout>
         <UnsavedDataNotice />
+        <DeletionFailedNotice />
       </ThemeProvider>
     </LocaleProvider>
   );
