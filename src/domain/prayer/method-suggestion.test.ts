@@ -1,4 +1,9 @@
-import { isMethodApproximate, listMethodCountries, suggestMethod } from './method-suggestion';
+import {
+  findMethodOffer,
+  isMethodApproximate,
+  listMethodCountries,
+  suggestMethod,
+} from './method-suggestion';
 import { METHOD_IDS } from './prayer-settings';
 
 describe('suggestMethod', () => {
@@ -39,5 +44,23 @@ describe('isMethodApproximate', () => {
 
   it('is false for an international method in any country', () => {
     expect(isMethodApproximate('MWL', 'EG')).toBe(false);
+  });
+});
+
+describe('findMethodOffer', () => {
+  it('offers the method of a new country', () => {
+    expect(findMethodOffer('EG', 'UmmAlQura', 'SA')?.method).toBe('Egypt');
+  });
+
+  it('respects a method that was chosen or kept in this country', () => {
+    expect(findMethodOffer('EG', 'UmmAlQura', 'EG')).toBeNull();
+  });
+
+  it('offers nothing when the new country uses the current method', () => {
+    expect(findMethodOffer('SD', 'Egypt', 'EG')).toBeNull();
+  });
+
+  it('offers nothing for a place without a country', () => {
+    expect(findMethodOffer(null, 'UmmAlQura', 'SA')).toBeNull();
   });
 });

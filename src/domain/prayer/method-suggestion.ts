@@ -78,3 +78,17 @@ export function listMethodCountries(method: MethodId): string[] {
 export function isMethodApproximate(method: MethodId, countryCode: string | null): boolean {
   return !INTERNATIONAL_METHODS.includes(method) && suggestMethod(countryCode).method !== method;
 }
+
+/**
+ * Returns the suggestion to offer in `countryCode` to a user who last chose or kept `method` in
+ * `methodCountryCode`, or null when there is nothing new to offer.
+ */
+export function findMethodOffer(
+  countryCode: string | null,
+  method: MethodId,
+  methodCountryCode: string | null,
+): MethodSuggestion | null {
+  if (countryCode === null || countryCode === methodCountryCode) return null;
+  const suggestion = suggestMethod(countryCode);
+  return suggestion.method === method ? null : suggestion;
+}

@@ -24,7 +24,7 @@ export interface PrayerDay extends MethodTimes {
 }
 
 /** Up to this latitude every method has six ordered times at sea level on every day. */
-const POLAR_FALLBACK_LATITUDE_DEG = 65;
+export const POLAR_FALLBACK_LATITUDE_DEG = 65;
 
 function estimatePolarTimes(parameters: DayParameters): MethodTimes {
   const { latitudeDeg, date } = parameters;

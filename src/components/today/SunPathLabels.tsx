@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PrayerName } from '@/domain/prayer/prayer-settings';
+import { mapPrayers } from '@/domain/prayer/prayer-settings';
+import { getDistance } from '@/domain/star-chart/shapes';
+
+import { DrawingLabel } from '../graphics/DrawingLabel';
+import type { Point } from '../graphics/svg-path';
+import type { SunPathGeometry } from './sun-path-geometry';
+import { layOutSunPathLabels } from './sun-path-labels';
+
+/** White text is lost in the Sun's glow within this distance. */
+const GLARE_RADIUS = 56;
+
+interface SunPathLabelsProps {
+  geometry: SunPathGeometry;
+  sun: Point;
+  nextPrayerName: PrayerName;
+}
+
+export function SunPathLabels({ geometry, sun, nextPrayerName }: SunPathLabelsProps) {
+  const { t } = useTranslation();
+  const labels = useMemo(() => {
+    const labelWidths = mapPrayers((name) => t(`prayers.${name}`).length * 7);
+    return layOutSunPathLabels(geometry, labelWidths);
+  }, [geometry, t]);
+
+  return labels.map(({ name, position }) => {
+    const isInSky = position.y < geometry.horizonY;
+    if (isInSky && getDistance(position, sun) < GLARE_RADIUS) return null;
+
+    const isNext = name === nextPrayerName;
+    const groundColor = isNext ? 'accent' : 'textSecondary';
+    return (
+      <DrawingLabel
+        key={name}
+        {...position}
+        weight={isNext ? 'semibold' : 'medium'}
+        color={isInSky ? 'textPrimary' : groundColor}
+      >
+        {t(`prayers.${name}`)}
+      </DrawingLabel>
+    );
+  });
+}
