@@ -98,11 +98,9 @@ describe('input', () => {
     async (queryString) => {
       const { client } = await startTestServer(databaseUrl);
 
-      await client
-        .get(`/cities?${queryString}`)
-        .expect(400, {
-          error: { message: 'q: must be given once, with 1 to 100 characters', parameter: 'q' },
-        });
+      await client.get(`/cities?${queryString}`).expect(400, {
+        error: { message: 'q: must be given once, with 1 to 100 characters', parameter: 'q' },
+      });
     },
   );
 });

@@ -16,8 +16,14 @@ const SOCKET_ERROR_CODE =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|EADDRNOTAVAIL|ENOTFOUND|EAI_AGAIN)$/;
 
 /** pg gives these errors no code. */
-const DRIVER_ERROR_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout|Client has encountered a connection error)/;
+const DRIVER_ERROR_PREFIXES = [
+  'Client has encountered a connection error',
+  'Connection terminated',
+  'Query read timeout',
+  'SASL:',
+  'The server does not support SSL',
+  'timeout exceeded when trying to connect',
+];
 
 export function hasSqlState(error: unknown, ...sqlStates: string[]): boolean {
   return listCauses(error).some(({ code = '' }) => sqlStates.includes(code));
@@ -29,6 +35,6 @@ export function isDatabaseUnavailable(error: unknown): boolean {
       syscall === 'connect' ||
       SOCKET_ERROR_CODE.test(code) ||
       UNAVAILABLE_SQL_STATE.test(code) ||
-      DRIVER_ERROR_MESSAGE.test(message),
+      DRIVER_ERROR_PREFIXES.some((prefix) => message.startsWith(prefix)),
   );
 }

@@ -42,6 +42,7 @@ describe('files as spreadsheets save them', () => {
       'Arabic and Persian digits',
       CSV.replace(',9,1447,2026-02-18', ',٩,۱۴۴۷,١٨\u200f/٢\u200f/٢٠٢٦'),
     ],
+    ['a thousands separator', CSV.replace(',1447,', ',"1,447",')],
     ['formatted integers', CSV.replace(',9,1447', ',09,1447.00')],
   ])('reads %s', (_name, csv) => {
     expect(parseValues(csv)).toEqual([DECLARATION]);

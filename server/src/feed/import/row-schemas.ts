@@ -40,7 +40,12 @@ const regionCell = plainCell
   .pipe(declarationSchema.shape.region)
   .pipe(z.string().refine(isAssignedRegion, 'must be an assigned ISO 3166-1 country code'));
 
-const integerCell = plainCell.transform((text) => Number(/^(\d+)(?:[.,]00?)?$/.exec(text)?.[1]));
+/** A number format turns the year 1447 into 1,447 or 1.447, neither of which can be a fraction. */
+const THOUSANDS_SEPARATOR = /(?<=^\d)[,. ٬](?=\d{3}\b)/;
+
+const integerCell = plainCell.transform((text) =>
+  Number(text.replace(THOUSANDS_SEPARATOR, '').replace(',', '.')),
+);
 
 const enumCell = plainCell.transform((text) => text.toLowerCase().replace(/[\s-]+/g, '_'));
 
