@@ -1,5 +1,7 @@
+import type { Point, Segment } from '@/domain/star-chart/shapes';
+import { getBoundingBox, getBoxCenter, getDistance, trimSegment } from '@/domain/star-chart/shapes';
+
 import type { Asterism, AsterismField, AsterismStar } from './asterism';
-import type { Point } from './svg-path';
 
 /** The ellipse about the origin that a figure fills. */
 export interface AsterismFrame {
@@ -13,9 +15,7 @@ export interface StarSymbol extends AsterismStar {
   radius: number;
 }
 
-export interface AsterismLine {
-  start: Point;
-  end: Point;
+interface AsterismLine extends Segment {
   isContext: boolean;
 }
 
@@ -25,13 +25,10 @@ export interface AsterismLayout {
   field: AsterismField | null;
 }
 
+const LONE_STAR_RADIUS = 6;
 const PROMINENT_STAR_RADIUS = 4.4;
 const CONTEXT_STAR_SCALE = 0.75;
-const LINE_GAP = 0.8;
-
-function getMidrange(values: number[]): number {
-  return (Math.min(...values) + Math.max(...values)) / 2;
-}
+const MAX_LINE_GAP = 0.8;
 
 function listFieldExtremes({ x, y, radius }: AsterismField): Point[] {
   return [-radius, radius].flatMap((offset) => [
@@ -43,13 +40,13 @@ function listFieldExtremes({ x, y, radius }: AsterismField): Point[] {
 /** Two stars have no shape to tell them from another pair, so a close pair is drawn shorter. */
 function getFillFraction({ stars, field }: Asterism): number {
   if (stars.length !== 2 || field) return 1;
-  const separationDeg = Math.hypot(stars[0]!.x - stars[1]!.x, stars[0]!.y - stars[1]!.y);
+  const separationDeg = getDistance(stars[0]!, stars[1]!);
   return Math.min(0.9, 0.25 + 0.26 * Math.sqrt(separationDeg));
 }
 
 /** Symbols shrink in a crowded figure, so that they do not merge. */
 function getSymbolRadius({ emphasis, magnitude }: AsterismStar, starCount: number): number {
-  if (emphasis === 'prominent') return PROMINENT_STAR_RADIUS;
+  if (emphasis === 'prominent') return starCount === 1 ? LONE_STAR_RADIUS : PROMINENT_STAR_RADIUS;
   const radius = Math.max(0.9, 2.42 - 0.3 * magnitude);
   if (emphasis === 'context') return radius * CONTEXT_STAR_SCALE;
   return radius * Math.min(1, Math.max(0.55, Math.sqrt(4 / starCount)));
@@ -57,22 +54,12 @@ function getSymbolRadius({ emphasis, magnitude }: AsterismStar, starCount: numbe
 
 /** Stops the line short of both symbols. Returns null when they leave no room for it. */
 function createLine(start: StarSymbol, end: StarSymbol): AsterismLine | null {
-  const length = Math.hypot(end.x - start.x, end.y - start.y);
-  const getInset = (star: StarSymbol) =>
-    star.emphasis === 'prominent'
-      ? star.radius * 0.7
-      : star.radius + Math.min(LINE_GAP, length / 20);
-  const getPointAt = (distance: number) => ({
-    x: start.x + ((end.x - start.x) * distance) / length,
-    y: start.y + ((end.y - start.y) * distance) / length,
-  });
-
-  if (getInset(start) + getInset(end) >= length) return null;
-  return {
-    start: getPointAt(getInset(start)),
-    end: getPointAt(length - getInset(end)),
-    isContext: start.emphasis === 'context' || end.emphasis === 'context',
-  };
+  const gap = Math.min(MAX_LINE_GAP, getDistance(start, end) / 20);
+  const getInset = ({ emphasis, radius }: StarSymbol) =>
+    emphasis === 'prominent' ? radius * 0.7 : radius + gap;
+  const segment = trimSegment({ start, end }, getInset(start), getInset(end));
+  const isContext = start.emphasis === 'context' || end.emphasis === 'context';
+  return segment && { ...segment, isContext };
 }
 
 /** Centres `asterism` in the frame and scales it uniformly to fit. */
@@ -82,8 +69,7 @@ export function layOutAsterism(
 ): AsterismLayout {
   const { field } = asterism;
   const points = field ? [...asterism.stars, ...listFieldExtremes(field)] : asterism.stars;
-  const centerX = getMidrange(points.map((point) => point.x));
-  const centerY = getMidrange(points.map((point) => point.y));
+  const { x: centerX, y: centerY } = getBoxCenter(getBoundingBox(points));
   const extent = Math.max(
     ...points.map(({ x, y }) => Math.hypot((x - centerX) / radiusX, (y - centerY) / radiusY)),
   );

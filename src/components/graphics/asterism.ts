@@ -7,8 +7,8 @@ import type { Constellation } from '@/domain/catalog/load-constellations';
 import { STAR_CLUSTERS } from '@/domain/catalog/star-clusters';
 import { getStar } from '@/domain/catalog/stars';
 import type { Mansion, MansionStar } from '@/domain/mansions/load-mansions';
-
-import type { Point } from './svg-path';
+import { EMPTY_FIELD_RADIUS_DEG } from '@/domain/star-chart/mansion-chart';
+import type { Point } from '@/domain/star-chart/shapes';
 
 export interface AsterismStar extends Point {
   hip: number;
@@ -31,7 +31,6 @@ export interface Asterism {
 type Projection = (direction: Vector3) => Point;
 
 const PROMINENT_MAGNITUDE = 1.7;
-const EMPTY_FIELD_RADIUS_DEG = 3;
 
 /** Returns the orthographic projection about a direction, with coordinates in degrees. */
 function createProjection(longitudeDeg: number, latitudeDeg: number): Projection {

@@ -1,10 +1,8 @@
 /** SVG path data. Each SVG element is a native view, so shapes of one style are joined in one path. */
 import { RADIANS_PER_DEGREE } from '@/domain/astronomy/angles';
+import type { Point } from '@/domain/star-chart/shapes';
 
-export interface Point {
-  x: number;
-  y: number;
-}
+export type { Point };
 
 function roundLength(length: number): number {
   return Math.round(length * 100) / 100;

@@ -9,24 +9,34 @@ import {
   MANSION_COUNT,
   MANSION_WIDTH_DEG,
 } from '@/domain/mansions/sectors';
-
-import type { Point } from '../graphics/svg-path';
+import type { Point } from '@/domain/star-chart/shapes';
 
 /** The outer radius of each ring. `frame` adds room for the rim's stroke. */
 export const WHEEL_RADII = {
   frame: 185,
-  scale: 183,
+  degrees: 183,
   names: 175,
   asterisms: 152,
   numbers: 115,
-  hub: 98,
-  orbit: 85,
+  phases: 98,
+  hub: 72,
 };
+
+/** The throne rises above the rings, so the wheel is taller than it is wide. */
+export const WHEEL_SIZE = { width: 2 * WHEEL_RADII.frame, height: 2 * WHEEL_RADII.frame + 26 };
 
 export const SECTOR_BOUNDARY_ANGLES_DEG = Array.from(
   { length: MANSION_COUNT },
   (_, index) => (index + 0.5) * MANSION_WIDTH_DEG,
 );
+
+const REFERENCE_WINDOW_WIDTH = 390;
+const MAX_SCALE = 1.2;
+
+/** Returns the points per wheel unit. */
+export function getWheelScale(windowWidth: number): number {
+  return Math.min(MAX_SCALE, windowWidth / REFERENCE_WINDOW_WIDTH);
+}
 
 function getSectorCenterDeg(index: number): number {
   return getSectorStartDeg(index) + MANSION_WIDTH_DEG / 2;
@@ -45,6 +55,6 @@ export function getSectorAngleDeg(index: number, currentIndex: number): number {
 export function findMansionIndexAt({ x, y }: Point, currentIndex: number): number | null {
   const radius = Math.hypot(x, y);
   if (radius > WHEEL_RADII.frame) return null;
-  if (radius < 2 * WHEEL_RADII.orbit - WHEEL_RADII.hub) return currentIndex;
+  if (radius < WHEEL_RADII.hub) return currentIndex;
   return getMansionIndex(getSectorCenterDeg(currentIndex) - Math.atan2(x, -y) * DEGREES_PER_RADIAN);
 }

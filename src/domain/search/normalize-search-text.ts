@@ -41,13 +41,18 @@ const ARTICLES = /([ |])(?:ال ?|אל |[ae]l |[ae](sh|th|dh|[dnrstz]) (?=\2))+/
 /** Encloses every name in a search text, as in `|aldebaran|dabaran|`. */
 export const NAME_DELIMITER = '|';
 
-/** Normalises any number of names in one pass. Each must be enclosed in `NAME_DELIMITER`. */
-export function normalizeDelimitedNames(delimitedNames: string): string {
-  return delimitedNames
+/** Removes case, diacritics, vowel marks and apostrophes, and unifies letter variants. */
+export function foldCharacters(text: string): string {
+  return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED_CHARACTERS, '')
-    .replace(VARIANTS, (variant) => REPLACEMENT_BY_VARIANT.get(variant) ?? variant)
+    .replace(VARIANTS, (variant) => REPLACEMENT_BY_VARIANT.get(variant) ?? variant);
+}
+
+/** Normalises any number of names in one pass. Each must be enclosed in `NAME_DELIMITER`. */
+export function normalizeDelimitedNames(delimitedNames: string): string {
+  return foldCharacters(delimitedNames)
     .replace(WORD_SEPARATORS, ' ')
     .replace(ARTICLES, '$1')
     .replaceAll(` ${NAME_DELIMITER}`, NAME_DELIMITER)

@@ -1,0 +1,1 @@
+export { Heritage as default } from '@/templates/Heritage';

@@ -1,0 +1,80 @@
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import type { NamedStar } from '@/domain/catalog/load-named-stars';
+import type { StarFilter } from '@/hooks/useStarNames';
+import { useStarNames } from '@/hooks/useStarNames';
+
+import { FilterChip } from '../FilterChip';
+import { SearchField } from '../SearchField';
+import { StarNamesEmptyState } from './StarNamesEmptyState';
+import { StarRow } from './StarRow';
+
+const FILTERS = [
+  { value: 'all', labelKey: 'starNames.all' },
+  { value: 'upNow', labelKey: 'common.upNow' },
+  { value: 'favorites', labelKey: 'favorites.title' },
+] as const;
+
+/** In screen heights. The default of 21 would mount most of the 251 rows. */
+const RENDER_WINDOW_SIZE = 7;
+
+export function StarNames() {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<StarFilter>('all');
+  const deferredQuery = useDeferredValue(query);
+  const { stars, favoriteHips, emptyReason } = useStarNames(deferredQuery, filter);
+  const listRef = useRef<FlatList<NamedStar>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [deferredQuery, filter]);
+
+  return (
+    <>
+      <SearchField
+        placeholder={t('starNames.search')}
+        value={query}
+        onChangeText={setQuery}
+        className="mx-5 mt-4"
+      />
+      <View
+        role="radiogroup"
+        aria-label={t('starNames.filterLabel')}
+        className="mt-2 flex-row flex-wrap gap-x-2 px-5"
+      >
+        {FILTERS.map(({ value, labelKey }) => (
+          <FilterChip
+            key={value}
+            label={t(labelKey)}
+            isSelected={value === filter}
+            onPress={() => setFilter(value)}
+          />
+        ))}
+      </View>
+      {emptyReason ? (
+        <StarNamesEmptyState
+          reason={emptyReason}
+          onClearQuery={() => setQuery('')}
+          onClearFilter={() => setFilter('all')}
+        />
+      ) : (
+        <FlatList
+          ref={listRef}
+          testID="star-list"
+          data={stars}
+          keyExtractor={({ hip }) => String(hip)}
+          renderItem={({ item: star }) => (
+            <StarRow star={star} isFavorite={favoriteHips.has(star.hip)} />
+          )}
+          windowSize={RENDER_WINDOW_SIZE}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+        />
+      )}
+    </>
+  );
+}
