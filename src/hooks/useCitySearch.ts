@@ -2,9 +2,13 @@ import { useMemo, useRef, useState } from 'react';
 
 import type { OnlineSearchResult } from '@/actions/search-cities';
 import { searchCitiesOnline } from '@/actions/search-cities';
-import { createCityDraft, createCitySearchIndex, mergeCityDrafts } from '@/domain/places/cities';
+import {
+  createCityDraft,
+  createCitySearchIndex,
+  mergeCityDrafts,
+  searchCities,
+} from '@/domain/places/cities';
 import { loadCities } from '@/domain/places/load-cities';
-import { searchEntries } from '@/domain/search/search-index';
 
 import { useLanguage } from './useLanguage';
 import { useServices } from './useServices';
@@ -27,13 +31,14 @@ export function useCitySearch() {
   const index = useMemo(() => createCitySearchIndex(loadCities()), []);
   const localCities = useMemo(() => {
     const { timeZone } = services.systemLocale.getSystemLocale();
-    return loadCities().filter((city) => city.timeZone === timeZone);
+    return loadCities()
+      .filter((city) => city.timeZone === timeZone)
+      .slice(0, MAX_BUNDLED_MATCH_COUNT);
   }, [services]);
 
   const isQueryBlank = query.trim() === '';
-  const bundledDrafts = (isQueryBlank ? localCities : searchEntries(index, query))
-    .slice(0, MAX_BUNDLED_MATCH_COUNT)
-    .map((city) => createCityDraft(city, language));
+  const cities = isQueryBlank ? localCities : searchCities(index, query, MAX_BUNDLED_MATCH_COUNT);
+  const bundledDrafts = cities.map((city) => createCityDraft(city, language));
   const drafts =
     onlineSearch.status === 'found'
       ? mergeCityDrafts(bundledDrafts, onlineSearch.drafts)

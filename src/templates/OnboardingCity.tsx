@@ -12,15 +12,18 @@ export function OnboardingCity() {
   const { choosePlace } = useOnboardingPlace();
 
   return (
-    <FormScreen title={t('places.chooseCity')}>
+    <FormScreen
+      title={t('places.chooseCity')}
+      footer={
+        <Button
+          variant="secondary"
+          icon="pencil-outline"
+          label={t('onboarding.place.enterCoordinates')}
+          onPress={() => router.navigate('/onboarding/manual')}
+        />
+      }
+    >
       <CitySearch isInitiallyOpen onSelect={choosePlace} />
-      <Button
-        variant="secondary"
-        icon="pencil-outline"
-        label={t('onboarding.place.enterCoordinates')}
-        onPress={() => router.navigate('/onboarding/manual')}
-        className="mt-auto"
-      />
     </FormScreen>
   );
 }

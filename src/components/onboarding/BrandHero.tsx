@@ -18,7 +18,7 @@ export function BrandHero() {
   const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT;
 
   return (
-    <View className="grow items-center justify-end pb-3" style={{ paddingTop: insets.top + 12 }}>
+    <View className="grow items-center justify-center pb-3" style={{ paddingTop: insets.top + 20 }}>
       <NightSky />
       <Emblem size={Math.min(EMBLEM_SIZE.max, Math.max(EMBLEM_SIZE.min, freeHeight))} />
       <View

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
@@ -7,11 +7,13 @@ import { StackHeader } from '@/components/StackHeader';
 interface FormScreenProps {
   title: string;
   scrollRef?: Ref<ScrollView>;
+  /** A button that stays in view. */
+  footer: ReactNode;
   children: ReactNode;
 }
 
 /** A screen whose content scrolls in the space above the keyboard. */
-export function FormScreen({ title, scrollRef, children }: FormScreenProps) {
+export function FormScreen({ title, scrollRef, footer, children }: FormScreenProps) {
   return (
     <Screen>
       <StackHeader title={title} />
@@ -21,10 +23,11 @@ export function FormScreen({ title, scrollRef, children }: FormScreenProps) {
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
-          contentContainerClassName="grow gap-4 px-5 py-3"
+          contentContainerClassName="grow gap-4 px-5 pt-3"
         >
           {children}
         </ScrollView>
+        <View className="px-5 pb-3 pt-2.5">{footer}</View>
       </KeyboardAvoidingView>
     </Screen>
   );

@@ -66,7 +66,13 @@ export function PlaceForm({ initialPlace, onSave }: PlaceFormProps) {
 
   return (
     <>
-      <FormScreen title={t(initialPlace ? 'places.editTitle' : 'places.add')} scrollRef={scrollRef}>
+      <FormScreen
+        title={t(initialPlace ? 'places.editTitle' : 'places.add')}
+        scrollRef={scrollRef}
+        footer={
+          <Button label={t('places.form.save')} onPress={() => void form.submitForm(saveDraft)} />
+        }
+      >
         {failure && <LocationFailureNotice failure={failure} />}
         <CitySearch isInitiallyOpen={parameters.focus === 'search'} onSelect={form.applyDraft} />
         <PlaceTextFields form={form} />
@@ -83,9 +89,8 @@ export function PlaceForm({ initialPlace, onSave }: PlaceFormProps) {
           placeholder={t('places.form.noRegion')}
           onPress={() => setOpenPicker('region')}
         />
-        <View className="mt-auto gap-2.5 pt-2">
+        <View className="mt-auto pt-2">
           <DeviceLocationButton variant="secondary" onFix={applyFix} onFailure={showFailure} />
-          <Button label={t('places.form.save')} onPress={() => void form.submitForm(saveDraft)} />
         </View>
       </FormScreen>
 

@@ -7,9 +7,10 @@ import { toUnitVector, transformVector } from '@/domain/astronomy/vector';
 import type { Star } from '@/domain/catalog/stars';
 import { countStarsToMagnitude, getStar } from '@/domain/catalog/stars';
 
-const AZIMUTH_SPAN_DEG = 180;
-const ALTITUDE_SPAN_DEG = 90;
-const LIMITING_MAGNITUDE = 2;
+const CENTER_AZIMUTH_DEG = 90;
+const AZIMUTH_SPAN_DEG = 110;
+const ALTITUDE_SPAN_DEG = 80;
+const LIMITING_MAGNITUDE = 2.1;
 /** The brightest stars appear as civil twilight ends. */
 const MAX_SUN_ALTITUDE_FOR_STARS_DEG = -6;
 
@@ -22,7 +23,6 @@ interface ThumbnailSky {
 
 function listVisibleStars(instantMs: number, observer: Observer): ThumbnailSky['stars'] {
   const horizonMatrix = computeHorizonMatrix(instantMs, observer);
-  const centerAzimuthDeg = observer.latitudeDeg < 0 ? 0 : 180;
 
   return Array.from({ length: countStarsToMagnitude(LIMITING_MAGNITUDE) }, (_, index) => {
     const star = getStar(index);
@@ -30,12 +30,12 @@ function listVisibleStars(instantMs: number, observer: Observer): ThumbnailSky['
     const { altitudeDeg, azimuthDeg } = toHorizontalCoordinates(
       transformVector(horizonMatrix, direction),
     );
-    const x = 0.5 + normalizeSignedDegrees(azimuthDeg - centerAzimuthDeg) / AZIMUTH_SPAN_DEG;
+    const x = 0.5 + normalizeSignedDegrees(azimuthDeg - CENTER_AZIMUTH_DEG) / AZIMUTH_SPAN_DEG;
     return { star, x, y: 1 - altitudeDeg / ALTITUDE_SPAN_DEG };
   }).filter(({ x, y }) => x > 0 && x < 1 && y < 1);
 }
 
-/** Describes the view towards the Sun by day, and towards the equator by night. */
+/** Describes the view towards the Sun by day, and towards the east by night. */
 export function describeThumbnailSky(instantMs: number, observer: Observer): ThumbnailSky {
   const sunAltitudeDeg = computePosition('sun', instantMs, observer).altitudeDeg;
   return {

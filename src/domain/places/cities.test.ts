@@ -1,12 +1,12 @@
 import { LANGUAGES } from '../language';
-import { searchEntries } from '../search/search-index';
-import { createCityDraft, createCitySearchIndex } from './cities';
+import { createCityDraft, createCitySearchIndex, searchCities } from './cities';
 import { loadCities } from './load-cities';
 import { placeDraftSchema } from './place';
 
 const cities = loadCities();
 const index = createCitySearchIndex(cities);
-const findFirstMatch = (query: string) => searchEntries(index, query)[0]!;
+const listMatches = (query: string) => searchCities(index, query, 8);
+const findFirstMatch = (query: string) => listMatches(query)[0]!;
 
 describe('bundled cities', () => {
   it.each(LANGUAGES)('each gives a valid place in %s', (language) => {
@@ -49,6 +49,7 @@ describe('city search', () => {
     ['Buraydah', ['Buraidah', 'بريده']],
     ['Jeddah', ['Jedda', 'Jiddah', 'جده']],
     ['Ramallah', ['رام الله', 'ramallah']],
+    ['Khobar', ['Al-Khobar', 'AlKhobar']],
     ['Rabak', ['ربك']],
   ])('lists %s first for each of its spellings', (expectedName, queries) => {
     const mismatches = queries.filter((query) => findFirstMatch(query)?.names.en !== expectedName);
@@ -57,12 +58,16 @@ describe('city search', () => {
   });
 
   it('lists cities of the same name by size', () => {
-    const matches = searchEntries(index, 'Tripoli');
+    const matches = listMatches('Tripoli');
 
     expect(matches.map((city) => city.countryCode)).toEqual(['LY', 'LB']);
   });
 
+  it('does not match inside a word', () => {
+    expect(listMatches('blanca')).toEqual([]);
+  });
+
   it('omits a gazetteer row that is not a city', () => {
-    expect(searchEntries(index, 'Pasragad Branch')).toEqual([]);
+    expect(listMatches('Pasragad Branch')).toEqual([]);
   });
 });

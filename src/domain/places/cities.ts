@@ -1,6 +1,7 @@
 import type { Language } from '../language';
+import { NAME_DELIMITER, normalizeSearchText } from '../search/normalize-search-text';
 import type { SearchIndex } from '../search/search-index';
-import { createSearchIndex } from '../search/search-index';
+import { createSearchIndex, searchEntries } from '../search/search-index';
 import type { City } from './load-cities';
 import { calculateSeparationKm } from './locality';
 import type { PlaceDraft } from './place';
@@ -10,6 +11,21 @@ const SAME_CITY_RADIUS_KM = 0.1;
 
 export function createCitySearchIndex(cities: readonly City[]): SearchIndex<City> {
   return createSearchIndex(cities, { getSearchText: (city) => city.searchText });
+}
+
+/**
+ * Returns the best matches in which `query` starts a word, with or without a joined article as in
+ * "AlKhobar". A match inside a word is mostly one in a spelling that the list does not show.
+ */
+export function searchCities(index: SearchIndex<City>, query: string, maxCount: number): City[] {
+  const [firstWord = ''] = normalizeSearchText(query).split(' ');
+  const wordStarts = [firstWord, firstWord.replace(/^[ae]l(?=...)/, '')].flatMap((word) => [
+    NAME_DELIMITER + word,
+    ` ${word}`,
+  ]);
+  return searchEntries(index, query)
+    .slice(0, maxCount)
+    .filter((city) => wordStarts.some((wordStart) => city.searchText.includes(wordStart)));
 }
 
 export function createCityDraft(city: City, language: Language): PlaceDraft {

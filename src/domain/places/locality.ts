@@ -29,7 +29,7 @@ export function calculateSeparationKm(first: Coordinates, second: Coordinates): 
 function findCountryCode({ lat, lon }: Coordinates): string | null {
   const { iso1A2Code } = loadCountryCoder();
   // Some territories have only a reserved code, such as IC for the Canary Islands.
-  for (const level of ['territory', 'country']) {
+  for (const level of ['territory', 'country'] as const) {
     const countryCode = iso1A2Code([lon, lat], { level });
     if (countryCode !== null && isKnownRegion(countryCode)) return countryCode;
   }
