@@ -1,6 +1,8 @@
-import type { Declaration } from '@/domain/feed/feed-rows';
+import type { FeedUpdate } from '@/domain/feed/feed-merge';
+import type { Declaration, SightingReport } from '@/domain/feed/feed-rows';
 import { MS_PER_DAY } from '@/domain/time/units';
 import { useFeedStore } from '@/stores/feed.store';
+import { useFeedRefreshStore } from '@/stores/feed-refresh.store';
 
 import type { Scenario } from './scenario';
 import { getStartMs } from './scenario';
@@ -25,10 +27,67 @@ export const SAMPLE_DECLARATIONS: Declaration[] = [
   },
 ];
 
+const SAMPLE_REPORTS: SightingReport[] = [
+  {
+    id: 'om-2027-02-07',
+    region: 'OM',
+    date: '2027-02-07',
+    result: 'seen_naked',
+    note: {
+      en: 'From high ground, clear air',
+      ar: 'من مكان مرتفع والجو صافٍ',
+      fr: 'Depuis une hauteur, air limpide',
+      he: 'ממקום גבוה, אוויר צלול',
+      tr: 'Yüksek bir yerden, hava berrak',
+      fa: 'از بلندی، در هوای صاف',
+    },
+    updatedAt: new Date('2027-02-07T14:34Z'),
+  },
+  {
+    id: 'pk-2027-02-07',
+    region: 'PK',
+    date: '2027-02-07',
+    result: 'seen_optical',
+    note: {
+      en: 'Light haze on the coast',
+      ar: 'ضباب خفيف على الساحل',
+      fr: 'Légère brume sur la côte',
+      he: 'אובך קל בחוף',
+      tr: 'Kıyıda hafif pus',
+      fa: 'غبار رقیق در ساحل',
+    },
+    updatedAt: new Date('2027-02-07T14:02Z'),
+  },
+  {
+    id: 'my-2027-02-07',
+    region: 'MY',
+    date: '2027-02-07',
+    result: 'not_seen',
+    note: {},
+    updatedAt: new Date('2027-02-07T12:20Z'),
+  },
+  {
+    id: 'ma-2027-01-09',
+    region: 'MA',
+    date: '2027-01-09',
+    result: 'seen_naked',
+    note: {},
+    updatedAt: new Date('2027-01-09T18:40Z'),
+  },
+];
+
+export const SAMPLE_FEED: FeedUpdate = {
+  declarations: SAMPLE_DECLARATIONS,
+  reports: SAMPLE_REPORTS,
+  deletedIds: [],
+  generatedAt: '2027-02-07T14:34:00.000Z',
+};
+
 export function seedFeedCache(scenario: Scenario): void {
+  useFeedRefreshStore.getState().setRefreshStatus('idle');
   if (scenario.feedAgeDays === undefined) return;
+
+  const { declarations, reports } = SAMPLE_FEED;
   const lastFeedFetch = new Date(getStartMs(scenario) - scenario.feedAgeDays * MS_PER_DAY);
-  useFeedStore
-    .getState()
-    .replaceCache({ declarations: SAMPLE_DECLARATIONS, reports: [], cursor: null, lastFeedFetch });
+  useFeedStore.getState().replaceCache({ declarations, reports, cursor: null, lastFeedFetch });
 }

@@ -7,6 +7,7 @@ import { createClockStandIn } from './clock';
 import { createDirectionStandIn } from './direction';
 import { createHapticsStandIn } from './haptics';
 import { createLocationStandIn } from './location';
+import { createMonitoringStandIn } from './monitoring';
 import { createNotificationsStandIn } from './notifications';
 import { createSensorsStandIn } from './sensors';
 import { createStorageStandIn } from './storage';
@@ -35,6 +36,7 @@ export function createStandInServices(scenario: Scenario, reloadApp: () => void)
     direction: createDirectionStandIn(reloadApp),
     haptics: createHapticsStandIn(),
     location: createLocationStandIn(scenario),
+    monitoring: createMonitoringStandIn(),
     notifications: createNotificationsStandIn(scenario),
     sensors: createSensorsStandIn(scenario),
     storage: createStorageStandIn(scenario),

@@ -7,6 +7,7 @@ import { deviceClock } from './clock.service';
 import { deviceDirection } from './direction.service';
 import { deviceHaptics } from './haptics.service';
 import { deviceLocation } from './location.service';
+import { createDeviceMonitoring } from './monitoring.service';
 import { createDeviceNotifications } from './notifications.service';
 import { deviceSensors } from './sensors.service';
 import type { Services } from './services';
@@ -22,6 +23,7 @@ export function createDeviceServices({ apiUrl }: { apiUrl: string | undefined })
     direction: deviceDirection,
     haptics: deviceHaptics,
     location: deviceLocation,
+    monitoring: createDeviceMonitoring(),
     notifications: createDeviceNotifications(),
     sensors: deviceSensors,
     storage: AsyncStorage,

@@ -7,6 +7,7 @@ import type { ClockService } from './clock.service';
 import type { DirectionService } from './direction.service';
 import type { HapticsService } from './haptics.service';
 import type { LocationService } from './location.service';
+import type { MonitoringService } from './monitoring.service';
 import type { NotificationsService } from './notifications.service';
 import type { SensorsService } from './sensors.service';
 import type { SystemLocaleService } from './system-locale.service';
@@ -20,6 +21,7 @@ export interface Services extends ApiClients {
   direction: DirectionService;
   haptics: HapticsService;
   location: LocationService;
+  monitoring: MonitoringService;
   notifications: NotificationsService;
   sensors: SensorsService;
   storage: Pick<AsyncStorageStatic, 'getItem' | 'setItem' | 'removeItem' | 'getAllKeys'>;

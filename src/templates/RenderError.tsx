@@ -1,12 +1,20 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { reportError } from '@/actions/diagnostics';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
+import { useServices } from '@/hooks/useServices';
 
-export function RenderError({ retry }: ErrorBoundaryProps) {
+export function RenderError({ error, retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
+  const services = useServices();
+
+  useEffect(() => {
+    void reportError(services, error);
+  }, [services, error]);
 
   return (
     <Screen>

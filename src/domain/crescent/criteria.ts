@@ -66,7 +66,15 @@ export function evaluateOdeh(topocentric: CrescentArcs): OdehResult {
   return { ...topocentric, v, zone: getOdehZone(v) };
 }
 
+export function isYallopClassVisible(visibilityClass: YallopClass): boolean {
+  return visibilityClass !== 'E' && visibilityClass !== 'F';
+}
+
+export function isOdehZoneVisible(zone: OdehZone): boolean {
+  return zone !== 'D';
+}
+
 /** True when at least one criterion allows a sighting, with optical aid if need be. */
 export function isSightingPossible(yallop: YallopResult, odeh: OdehResult): boolean {
-  return odeh.zone !== 'D' || (yallop.visibilityClass !== 'E' && yallop.visibilityClass !== 'F');
+  return isYallopClassVisible(yallop.visibilityClass) || isOdehZoneVisible(odeh.zone);
 }

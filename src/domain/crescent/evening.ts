@@ -1,6 +1,6 @@
 import { findNearestConjunctionMs, findNextConjunctionMs } from '../astronomy/conjunction';
 import { toHorizontalCoordinates } from '../astronomy/coordinates';
-import { findSetsMs } from '../astronomy/events';
+import { findRiseTransitSet, findSetsMs } from '../astronomy/events';
 import type { MoonPhase } from '../astronomy/moon-phase';
 import { computeMoonPhase } from '../astronomy/moon-phase';
 import type { Observer } from '../astronomy/observer';
@@ -8,7 +8,7 @@ import type { Track } from '../astronomy/track';
 import { createTrack } from '../astronomy/track';
 import type { CivilDate } from '../time/civil-date';
 import { addDays } from '../time/civil-date';
-import { toCivilDate, toInstantMs } from '../time/time-zone';
+import { getDayInterval, toCivilDate, toInstantMs } from '../time/time-zone';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../time/units';
 import type { OdehResult, YallopResult } from './criteria';
 import { evaluateOdeh, evaluateYallop, isSightingPossible } from './criteria';
@@ -59,6 +59,8 @@ export interface MidMonthEvening {
 
 export interface NoSunsetEvening {
   status: 'no_sunset';
+  /** True under the midnight sun, and false in the polar night. */
+  isSunUp: boolean;
 }
 
 export type CrescentEvening =
@@ -182,7 +184,11 @@ export function evaluateCrescentEvening(
   deltaTSeconds?: number,
 ): CrescentEvening {
   const sunset = findSunset(date, observer, timeZone, deltaTSeconds);
-  if (!sunset) return { status: 'no_sunset' };
+  if (!sunset) {
+    const day = getDayInterval(date, timeZone);
+    const { status } = findRiseTransitSet('sun', day, observer, deltaTSeconds);
+    return { status: 'no_sunset', isSunUp: status !== 'always_below' };
+  }
 
   const { sunsetMs } = sunset;
   const conjunctionMs = findNearestConjunctionMs(sunsetMs, deltaTSeconds);

@@ -1,6 +1,7 @@
-import type { AxiosInstance } from 'axios';
+import { z } from 'zod';
 
-import type { components } from './schema';
+import type { HttpClient } from './http-client';
+import type { components, operations } from './schema';
 
 export type CitySearchResult = components['schemas']['City'];
 
@@ -9,9 +10,26 @@ export interface CityClient {
   searchCities: (query: string) => Promise<CitySearchResult[]>;
 }
 
-export function createCityClient(httpClient: AxiosInstance): CityClient {
+/** The server refuses a longer query, and no city has such a name. */
+const MAX_QUERY_LENGTH = 100;
+
+const citiesSchema = z.array(
+  z.object({
+    name: z.string(),
+    country: z.string(),
+    lat: z.number(),
+    lon: z.number(),
+    timeZone: z.string(),
+    elevationM: z.number(),
+  }),
+);
+
+export function createCityClient({ sendRequest }: HttpClient): CityClient {
   return {
-    searchCities: async (query) =>
-      (await httpClient.get<CitySearchResult[]>('/cities', { params: { q: query } })).data,
+    searchCities: async (query) => {
+      if (query.length > MAX_QUERY_LENGTH) return [];
+      const params: operations['searchCities']['parameters']['query'] = { q: query };
+      return citiesSchema.decode(await sendRequest<CitySearchResult[]>({ url: '/cities', params }));
+    },
   };
 }

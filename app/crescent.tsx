@@ -1,0 +1,1 @@
+export { Crescent as default } from '@/templates/Crescent';
