@@ -1,11 +1,8 @@
 import { useRouter } from 'expo-router';
 
-import { decideShowOnMap } from '@/domain/catalog/show-on-map';
 import type { SkyObject } from '@/domain/catalog/sky-object';
-import { useSkyMapStore } from '@/stores/sky-map.store';
 
-import { useServices } from './useServices';
-import { useViewpoint } from './useViewpoint';
+import { useSelectObject } from './sky-map/useSelectObject';
 
 /**
  * Returns a function that selects `object` on the Sky Map tab and closes the screens above the
@@ -13,13 +10,10 @@ import { useViewpoint } from './useViewpoint';
  */
 export function useShowOnMap(): (object: SkyObject, instantMs?: number) => void {
   const router = useRouter();
-  const { clock } = useServices();
-  const { observer } = useViewpoint();
-  const selectObject = useSkyMapStore((store) => store.selectObject);
+  const selectObject = useSelectObject();
 
   return (object, instantMs) => {
-    const decision = decideShowOnMap(object, instantMs ?? clock.getNowMs(), observer);
-    selectObject({ object, decision, requestedInstantMs: instantMs ?? null });
+    selectObject(object, instantMs ?? null);
     if (router.canDismiss()) router.dismissTo('/sky-map');
     else router.navigate('/sky-map');
   };

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
-import type { ShowOnMapDecision } from '@/domain/catalog/show-on-map';
+import type { Observer } from '@/domain/astronomy/observer';
+import type { ShowOnMapDecision, TimeShiftDecision } from '@/domain/catalog/show-on-map';
 import type { SkyObject } from '@/domain/catalog/sky-object';
 
 export interface MapSelection {
@@ -8,6 +9,7 @@ export interface MapSelection {
   decision: ShowOnMapDecision;
   /** The instant that `decision` was made for; null for the present. */
   requestedInstantMs: number | null;
+  observer: Observer;
 }
 
 interface SkyMapState {
@@ -38,3 +40,21 @@ export const useSkyMapStore = create<SkyMapState & SkyMapMutators>()((set) => ({
   clearSelection: () => set({ selection: null }),
   resetSkyMap: () => set(INITIAL_STATE),
 }));
+
+/** Returns the selection's decision for as long as the map shows the instant that it moved to. */
+export function selectTimeShift({
+  selection,
+  fixedInstantMs,
+}: SkyMapState): TimeShiftDecision | null {
+  const decision = selection?.decision;
+  return decision && 'instantMs' in decision && decision.instantMs === fixedInstantMs
+    ? decision
+    : null;
+}
+
+/** Returns the instant that the user chose, as opposed to one that a selection moved the map to. */
+export function selectChosenInstantMs(state: SkyMapState): number | null {
+  return state.selection && selectTimeShift(state)
+    ? state.selection.requestedInstantMs
+    : state.fixedInstantMs;
+}

@@ -1,0 +1,1 @@
+export { SkyMap as default } from '@/templates/SkyMap';

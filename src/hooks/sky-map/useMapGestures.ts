@@ -1,0 +1,73 @@
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { DEGREES_PER_RADIAN } from '@/domain/astronomy/angles';
+import type { MapView } from '@/domain/sky-map/camera';
+import type { LabelTarget } from '@/domain/sky-map/hit-test';
+import { findTappedObject } from '@/domain/sky-map/hit-test';
+import type { Point } from '@/domain/sky-map/plane';
+import type { SkyFrame } from '@/domain/sky-map/sky-frame';
+
+import type { MapCamera } from './useMapCamera';
+import { useOpenMapObject } from './useOpenMapObject';
+
+interface GestureOptions extends Pick<MapCamera, 'view' | 'applyChange'> {
+  frame: SkyFrame;
+  /** A worklet. */
+  getLabelTargets: () => LabelTarget[];
+}
+
+/** A finger that moves further than this pans. */
+const MAX_TAP_DISTANCE = 10;
+
+function createCameraGesture(applyChange: MapCamera['applyChange']) {
+  return Gesture.Simultaneous(
+    Gesture.Pan()
+      .averageTouches(true)
+      .minDistance(MAX_TAP_DISTANCE)
+      .onChange(({ x, y, changeX, changeY }) =>
+        applyChange({ focus: { x, y }, translation: { x: changeX, y: changeY } }),
+      ),
+    Gesture.Pinch()
+      .withTestId('sky-map-pinch')
+      .onChange(({ focalX, focalY, scaleChange }) =>
+        applyChange({ focus: { x: focalX, y: focalY }, scale: scaleChange }),
+      ),
+    Gesture.Rotation().onChange(({ anchorX, anchorY, rotationChange }) =>
+      applyChange({
+        focus: { x: anchorX, y: anchorY },
+        rotationDeg: rotationChange * DEGREES_PER_RADIAN,
+      }),
+    ),
+  );
+}
+
+/** Pan, pinch and rotation move the camera on the UI thread; a tap opens what it lands on. */
+export function useMapGestures({ view, applyChange, frame, getLabelTargets }: GestureOptions) {
+  const openObject = useOpenMapObject();
+  // A ref keeps the gestures from being rebuilt at each step of the time slider.
+  const frameRef = useRef(frame);
+  useEffect(() => {
+    frameRef.current = frame;
+  }, [frame]);
+
+  const openTappedObject = useCallback(
+    (tapPoint: Point, tapView: MapView, labelTargets: LabelTarget[]) => {
+      const object = findTappedObject(tapPoint, frameRef.current, tapView, labelTargets);
+      if (object) openObject(object);
+    },
+    [openObject],
+  );
+
+  return useMemo(() => {
+    const tapGesture = Gesture.Tap()
+      .maxDistance(MAX_TAP_DISTANCE)
+      .onEnd(({ x, y }, isSuccessful) => {
+        const tapView = view.get();
+        if (!isSuccessful || !tapView) return;
+        scheduleOnRN(openTappedObject, { x, y }, tapView, getLabelTargets());
+      });
+    return Gesture.Race(createCameraGesture(applyChange), tapGesture);
+  }, [applyChange, getLabelTargets, openTappedObject, view]);
+}
