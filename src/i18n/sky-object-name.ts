@@ -1,6 +1,8 @@
+import type { ArabicName } from '@/domain/catalog/arabic-names';
 import type { SkyObject } from '@/domain/catalog/sky-object';
 import { formatStarDesignation, getStarByHip } from '@/domain/catalog/stars';
 import type { Language } from '@/domain/language';
+import { getScript } from '@/domain/language';
 
 import { i18n } from './i18n';
 import { loadConstellationText, loadMansionText, loadStarText } from './load-heritage-texts';
@@ -24,4 +26,9 @@ export function getSkyObjectName(object: SkyObject, language: Language): string 
     case 'mansion':
       return loadMansionText(object.index, language).name;
   }
+}
+
+/** Returns an Arabic name as it is written inside a sentence in `language`. */
+export function spellArabicName({ nameArabic, translit }: ArabicName, language: Language): string {
+  return getScript(language) === 'arabic' ? nameArabic : translit;
 }

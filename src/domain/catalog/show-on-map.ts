@@ -2,7 +2,7 @@ import type { HorizontalCoordinates } from '@/domain/astronomy/coordinates';
 import type { Observer } from '@/domain/astronomy/observer';
 
 import { findBestDarkMoment, isDark } from './darkness';
-import type { SkyObject } from './sky-object';
+import { isBody, type SkyObject } from './sky-object';
 import { findNextTransit, type PassEvent } from './sky-object-pass';
 import { calculateObjectPosition } from './sky-object-position';
 
@@ -24,7 +24,7 @@ export type ShowOnMapDecision =
   | TimeShiftDecision;
 
 /** Below this, haze and buildings hide most stars. */
-const MIN_VIEWING_ALTITUDE_DEG = 10;
+export const MIN_VIEWING_ALTITUDE_DEG = 10;
 
 function getTimeShiftReason(altitudeDeg: number): TimeShiftReason {
   if (altitudeDeg <= 0) return 'belowHorizon';
@@ -41,8 +41,7 @@ export function decideShowOnMap(
   observer: Observer,
 ): ShowOnMapDecision {
   const position = calculateObjectPosition(object, instantMs, observer);
-  const isVisibleByDay =
-    object.kind === 'planet' && (object.body === 'sun' || object.body === 'moon');
+  const isVisibleByDay = isBody(object, 'sun') || isBody(object, 'moon');
   if (isVisibleByDay && position.altitudeDeg > 0) return { status: 'upNow', position };
 
   const shiftTime = (status: TimeShiftDecision['status'], event: PassEvent): TimeShiftDecision => ({

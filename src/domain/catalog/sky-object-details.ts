@@ -3,9 +3,10 @@ import { type BodyId, KM_PER_AU } from '@/domain/astronomy/bodies';
 import type { EquatorialCoordinates, HorizontalCoordinates } from '@/domain/astronomy/coordinates';
 import type { Observer } from '@/domain/astronomy/observer';
 import { computePosition } from '@/domain/astronomy/positions';
-import { findMarkedMansionIndex } from '@/domain/mansions/load-mansions';
+import { findMarkedMansionIndex, getMansion } from '@/domain/mansions/load-mansions';
 import { findCurrentMansionIndex } from '@/domain/mansions/visits';
 
+import { getConstellation } from './load-constellations';
 import type { SkyObject } from './sky-object';
 import { getSkyTarget } from './sky-object-position';
 import { getStarByHip, getStarDistanceLightYears } from './stars';
@@ -57,6 +58,15 @@ function calculateProperties(object: SkyObject, instantMs: number): ObjectProper
   if (object.kind === 'star') return getStarProperties(object.hip);
   if (object.kind === 'planet') return calculateBodyProperties(object.body, instantMs);
   return { magnitude: null, distance: null, mansionIndex: null };
+}
+
+/** A group of stars takes the magnitude of its brightest. Returns null for the empty mansion. */
+export function calculateBrightestMagnitude(object: SkyObject, instantMs: number): number | null {
+  if (object.kind === 'mansion') return getMansion(object.index).stars[0]?.magnitude ?? null;
+  if (object.kind === 'constellation') {
+    return getStarByHip(getConstellation(object.constellationId).brightestStarHip).magnitude;
+  }
+  return calculateProperties(object, instantMs).magnitude;
 }
 
 export function calculateObjectDetails(

@@ -1,8 +1,19 @@
-import type { HorizontalCoordinates } from '@/domain/astronomy/coordinates';
+import {
+  eclipticToEquatorialJ2000,
+  type HorizontalCoordinates,
+} from '@/domain/astronomy/coordinates';
+import { computeBodyVector } from '@/domain/astronomy/ephemeris';
 import type { Observer } from '@/domain/astronomy/observer';
 import { computePosition, type SkyTarget } from '@/domain/astronomy/positions';
+import { precessToJ2000 } from '@/domain/astronomy/precession';
 import { computeHorizonMatrix } from '@/domain/astronomy/sky-snapshot';
-import { toUnitVector, transformVector } from '@/domain/astronomy/vector';
+import { toCenturiesTt } from '@/domain/astronomy/time-scales';
+import {
+  normalizeVector,
+  toUnitVector,
+  transformVector,
+  type Vector3,
+} from '@/domain/astronomy/vector';
 import { getMansion } from '@/domain/mansions/load-mansions';
 
 import { getConstellation } from './load-constellations';
@@ -21,6 +32,15 @@ export function getSkyTarget(object: SkyObject): SkyTarget {
     case 'mansion':
       return getMansion(object.index).centroid;
   }
+}
+
+/** Returns the geocentric unit vector in the J2000 equatorial frame, that of the star catalogue. */
+export function calculateDirectionJ2000(target: SkyTarget, instantMs: number): Vector3 {
+  if (typeof target !== 'string')
+    return toUnitVector(target.rightAscensionDeg, target.declinationDeg);
+  const centuriesTt = toCenturiesTt(instantMs);
+  const ecliptic = precessToJ2000(computeBodyVector(target, centuriesTt), centuriesTt);
+  return normalizeVector(eclipticToEquatorialJ2000(ecliptic));
 }
 
 export function calculateObjectPosition(

@@ -15,8 +15,15 @@ export type SkyObject =
   | { kind: 'constellation'; constellationId: string }
   | { kind: 'mansion'; index: number };
 
+/** Any sky object except a mansion. */
+export type CatalogObject = Exclude<SkyObject, { kind: 'mansion' }>;
+
 /** Numbers have no sign or leading zero, so that each object has exactly one id. */
 const ID_PATTERN = /^([a-z]+)-([A-Za-z]+|[1-9]\d*)$/;
+
+export function isBody(object: SkyObject, body: BodyId): boolean {
+  return object.kind === 'planet' && object.body === body;
+}
 
 /** Returns the id used in routes and favourites, such as "star-21421" or "planet-moon". */
 export function formatSkyObjectId(object: SkyObject): string {

@@ -89,12 +89,13 @@ describe('getStarDistanceLightYears', () => {
 
 describe('getStarColorClass', () => {
   it.each([
-    ['Spica', 'blue', 65474],
+    ['Spica', 'blueWhite', 65474],
     ['Vega', 'white', 91262],
     ['Procyon', 'yellowWhite', 37279],
     ['Capella', 'yellow', 24608],
     ['Arcturus', 'orange', 69673],
-    ['Betelgeuse', 'red', 27989],
+    ['Aldebaran', 'orangeRed', 21421],
+    ['Betelgeuse', 'orangeRed', 27989],
   ])('classes %s as %s', (_name, expectedClass, hip) => {
     expect(getStarColorClass(getStarByHip(hip).colorIndex)).toBe(expectedClass);
   });

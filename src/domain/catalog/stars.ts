@@ -25,15 +25,19 @@ export interface Star extends EquatorialCoordinates {
   properName: string | null;
 }
 
-export type StarColorClass = 'blue' | 'white' | 'yellowWhite' | 'yellow' | 'orange' | 'red';
+export type StarColorClass =
+  'blueWhite' | 'white' | 'yellowWhite' | 'yellow' | 'orange' | 'orangeRed';
 
-/** The B-V at which each class ends: about the limits of the spectral types B, A, F, G and K. */
+/**
+ * The B-V at which each class ends: about the limits of the spectral types B, A, F, G and early K.
+ * B-V hardly changes from late K to M, so those types share the last class.
+ */
 const COLOR_CLASS_LIMITS: readonly (readonly [StarColorClass, number])[] = [
-  ['blue', -0.02],
+  ['blueWhite', -0.02],
   ['white', 0.3],
   ['yellowWhite', 0.58],
   ['yellow', 0.97],
-  ['orange', 1.5],
+  ['orange', 1.45],
 ];
 
 const LIGHT_YEARS_PER_KILOPARSEC = 3261.6;
@@ -98,6 +102,15 @@ export function findStarIndicesWithin(center: EquatorialCoordinates, radiusDeg: 
   return starIndices;
 }
 
+/** Returns the stars of a constellation's figure that lie inside its boundary, brightest first. */
+export function listConstellationStars(constellationId: string): Star[] {
+  const { brightestStarHip, lineStarIndices } = getConstellation(constellationId);
+  return [...new Set([getStarIndex(brightestStarHip), ...lineStarIndices])]
+    .sort((firstIndex, secondIndex) => firstIndex - secondIndex)
+    .map(getStar)
+    .filter((star) => star.constellationId === constellationId);
+}
+
 export function getStarDistanceLightYears({
   parallaxMas,
 }: Pick<Star, 'parallaxMas'>): number | null {
@@ -106,7 +119,7 @@ export function getStarDistanceLightYears({
 }
 
 export function getStarColorClass(colorIndex: number): StarColorClass {
-  return COLOR_CLASS_LIMITS.find(([, limit]) => colorIndex < limit)?.[0] ?? 'red';
+  return COLOR_CLASS_LIMITS.find(([, limit]) => colorIndex < limit)?.[0] ?? 'orangeRed';
 }
 
 /** Returns "η Tauri" or "27 Tauri", or "HIP 1234" for a star with neither designation. */

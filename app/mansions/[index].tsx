@@ -1,0 +1,1 @@
+export { MansionDetail as default } from '@/templates/MansionDetail';

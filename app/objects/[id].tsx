@@ -1,0 +1,1 @@
+export { ObjectDetail as default } from '@/templates/ObjectDetail';

@@ -1,0 +1,146 @@
+import type { TFunction } from 'i18next';
+
+import type { Language } from '@/domain/language';
+import type { Mansion } from '@/domain/mansions/load-mansions';
+import { shiftMansionIndex } from '@/domain/mansions/sectors';
+import type { Box, Point } from '@/domain/sky-map/plane';
+import type { ChartBody } from '@/domain/star-chart/chart-bodies';
+import type { LabelPosition } from '@/domain/star-chart/label-layout';
+import { layOutLabels, listPositionsAround } from '@/domain/star-chart/label-layout';
+import type { MansionChartLayout } from '@/domain/star-chart/mansion-chart';
+import type { MansionInset } from '@/domain/star-chart/mansion-inset';
+import { listPolylineSegments } from '@/domain/star-chart/shapes';
+import { loadMansionText } from '@/i18n/load-heritage-texts';
+import { getSkyObjectName } from '@/i18n/sky-object-name';
+
+import { estimateTextSize } from '../graphics/estimate-text-size';
+import type { PositionedLabel, TextLabel } from '../graphics/text-label';
+import { createTextLabel } from '../graphics/text-label';
+import {
+  createChartConstraints,
+  createDiscLabel,
+  getStarDisc,
+  LABEL_STYLES,
+  listBodyLabels,
+  listConstellationLabels,
+  listFieldStarLabels,
+  listFigureLabels,
+} from '../star-chart/chart-labels';
+
+interface MansionScene {
+  mansion: Mansion;
+  layout: MansionChartLayout;
+  bodies: readonly ChartBody[];
+  inset: MansionInset | null;
+}
+
+const EDGE_GAP = 8;
+const MAGNIFICATION_LABEL_OFFSET = 15;
+/** The first space, or the hyphen of a name that has none. */
+const LINE_BREAK_PATTERN = / |-(?=[^ ]*$)/;
+const ECLIPTIC_SCALE_HEIGHT = 4;
+/** Above the scale, then below it. */
+const ECLIPTIC_LABEL_OFFSETS = [-17, 12];
+
+/** Names the mansion beyond `edge`, on two lines when one does not fit. */
+function createNeighborLabel(
+  name: string,
+  edge: readonly Point[],
+  anchor: 'left' | 'right',
+  bounds: Box,
+): TextLabel {
+  const positions = edge.map(({ x, y }) => ({
+    x: anchor === 'left' ? x + EDGE_GAP : x - EDGE_GAP,
+    y,
+    anchor,
+  }));
+  const availableWidth = Math.abs(
+    positions[0]!.x - (anchor === 'left' ? bounds.right : bounds.left),
+  );
+  const fitsOneLine = estimateTextSize(name, LABEL_STYLES.scale.variant).width < availableWidth;
+  return createTextLabel(
+    fitsOneLine ? name : name.replace(LINE_BREAK_PATTERN, (separator) => `${separator.trim()}\n`),
+    LABEL_STYLES.scale,
+    () => positions,
+  );
+}
+
+function createEclipticLabel(text: string, eclipticY: number, bounds: Box): TextLabel {
+  return createTextLabel(text, LABEL_STYLES.scale, () =>
+    ECLIPTIC_LABEL_OFFSETS.flatMap((offset): LabelPosition[] => [
+      { x: bounds.right - 4, y: eclipticY + offset, anchor: 'right' },
+      { x: bounds.left + 4, y: eclipticY + offset, anchor: 'left' },
+    ]),
+  );
+}
+
+function getRingText(
+  { clusterId, principalHip }: Mansion,
+  language: Language,
+  t: TFunction,
+): string {
+  if (clusterId) return t(`starChart.clusters.${clusterId}`);
+  if (principalHip === null) return t('starChart.emptyField');
+  return getSkyObjectName({ kind: 'star', hip: principalHip }, language);
+}
+
+function createMagnificationLabel(
+  { x, y, radius, magnification }: MansionInset,
+  t: TFunction,
+): PositionedLabel {
+  return {
+    text: t('starChart.magnification', { magnification }),
+    style: LABEL_STYLES.scale,
+    position: { x, y: y + radius - MAGNIFICATION_LABEL_OFFSET, anchor: 'center' },
+  };
+}
+
+/** Labels are in order of priority: a later one is dropped where an earlier one leaves no room. */
+export function layOutMansionLabels(
+  { mansion, layout, bodies, inset }: MansionScene,
+  language: Language,
+  t: TFunction,
+): PositionedLabel[] {
+  const { field, figure, contextFigure, ecliptic, sector, ring } = layout;
+  const isEmptyField = mansion.markerType === 'emptyField';
+  // The ring of the empty field is large enough to hold the Moon and its label.
+  const discs = [...bodies, inset, isEmptyField ? null : ring].filter((disc) => disc !== null);
+  const { bounds, obstacles, avoidedSegments } = createChartConstraints(field, figure, discs);
+  const getNeighborName = (offset: number) =>
+    loadMansionText(shiftMansionIndex(mansion.index, offset), language).name;
+  const necklaceLabel = createTextLabel(t('starChart.necklace'), LABEL_STYLES.figure, (size) =>
+    contextFigure.lines
+      .flatMap((line) => listPositionsAround(getStarDisc(line.end), size))
+      .reverse(),
+  );
+
+  const labels = layOutLabels(
+    [
+      ...(ring
+        ? [createDiscLabel(getRingText(mansion, language, t), LABEL_STYLES.subject, ring)]
+        : []),
+      ...listBodyLabels(bodies, language),
+      ...listFigureLabels(figure.stars, discs, language),
+      createNeighborLabel(getNeighborName(-1), sector.startEdge, 'left', bounds),
+      createNeighborLabel(getNeighborName(1), sector.endEdge, 'right', bounds),
+      createEclipticLabel(t('starChart.ecliptic'), ecliptic.y, bounds),
+      ...(isEmptyField ? [necklaceLabel] : []),
+      ...listFieldStarLabels(field, figure, discs, language),
+      ...listConstellationLabels(field.constellationLabels, language),
+    ],
+    {
+      bounds,
+      obstacles: [
+        ...obstacles,
+        { ...bounds, top: ecliptic.y - ECLIPTIC_SCALE_HEIGHT, bottom: ecliptic.y },
+      ],
+      avoidedSegments: [
+        ...avoidedSegments,
+        ...contextFigure.lines,
+        ...[sector.startEdge, sector.endEdge].flatMap(listPolylineSegments),
+        ...(ring && inset ? [{ start: ring, end: inset }] : []),
+      ],
+    },
+  );
+  return inset ? [...labels, createMagnificationLabel(inset, t)] : labels;
+}

@@ -1,0 +1,123 @@
+import { getStarByHip } from '@/domain/catalog/stars';
+import type { Language } from '@/domain/language';
+import { getDistance } from '@/domain/sky-map/plane';
+import type { ChartBody } from '@/domain/star-chart/chart-bodies';
+import type { LabelConstraints } from '@/domain/star-chart/label-layout';
+import { listPositionsAround } from '@/domain/star-chart/label-layout';
+import type { Disc } from '@/domain/star-chart/shapes';
+import { getDiscBox } from '@/domain/star-chart/shapes';
+import type { ChartStar, StarField, StarFigure } from '@/domain/star-chart/star-field';
+import { loadConstellationText, loadStarText } from '@/i18n/load-heritage-texts';
+import { getSkyObjectName } from '@/i18n/sky-object-name';
+
+import type { LabelStyle, TextLabel } from '../graphics/text-label';
+import { createTextLabel } from '../graphics/text-label';
+
+export const LABEL_STYLES = {
+  subject: { variant: 'caption', weight: 'medium', color: 'heritageBright' },
+  body: { variant: 'caption', weight: 'semibold', color: 'textPrimary' },
+  star: { variant: 'caption', color: 'mapStarLabel' },
+  figure: { variant: 'mapLabel', color: 'mapLabel' },
+  scale: { variant: 'mapLabel', color: 'heritage' },
+} satisfies Record<string, LabelStyle>;
+
+const MARGINS = { side: 8, top: 4, bottom: 20 };
+const STAR_CLEARANCE = 4;
+const MAX_PROMINENT_MAGNITUDE = 3.6;
+const MAX_STAR_LABEL_COUNT = 4;
+
+export function createDiscLabel(text: string, style: LabelStyle, disc: Disc): TextLabel {
+  return createTextLabel(text, style, (size) => listPositionsAround(disc, size));
+}
+
+export function getStarDisc({ x, y }: ChartStar): Disc {
+  return { x, y, radius: STAR_CLEARANCE };
+}
+
+/** A label beside a star that one of `discs` covers or surrounds would be read as that disc's. */
+function excludeCoveredStars(stars: readonly ChartStar[], discs: readonly Disc[]): ChartStar[] {
+  return stars.filter((star) => discs.every((disc) => getDistance(star, disc) > disc.radius));
+}
+
+export function listBodyLabels(bodies: readonly ChartBody[], language: Language): TextLabel[] {
+  return bodies
+    .map((body) =>
+      createDiscLabel(
+        getSkyObjectName({ kind: 'planet', body: body.id }, language),
+        LABEL_STYLES.body,
+        body,
+      ),
+    )
+    .reverse();
+}
+
+/** Labels the stars of the chart's subject. One that has no name in `language` gets its letter. */
+export function listFigureLabels(
+  stars: readonly ChartStar[],
+  discs: readonly Disc[],
+  language: Language,
+): TextLabel[] {
+  return excludeCoveredStars(stars, discs).flatMap((star) => {
+    const text = loadStarText(star.hip, language)?.name ?? getStarByHip(star.hip).designation;
+    return text === null ? [] : createDiscLabel(text, LABEL_STYLES.subject, getStarDisc(star));
+  });
+}
+
+/** Labels the brightest named stars outside `figure`. */
+export function listFieldStarLabels(
+  field: StarField,
+  figure: StarFigure,
+  discs: readonly Disc[],
+  language: Language,
+): TextLabel[] {
+  const { headerBottom, height } = field.frame;
+  const stars = field.stars.filter(
+    ({ hip, magnitude, y }) =>
+      magnitude <= MAX_PROMINENT_MAGNITUDE &&
+      y > headerBottom + MARGINS.top &&
+      y < height - MARGINS.bottom &&
+      !figure.stars.some((star) => star.hip === hip),
+  );
+  return excludeCoveredStars(stars, discs)
+    .flatMap((star) => {
+      const text = loadStarText(star.hip, language);
+      return text ? createDiscLabel(text.name, LABEL_STYLES.star, getStarDisc(star)) : [];
+    })
+    .slice(0, MAX_STAR_LABEL_COUNT);
+}
+
+export function listConstellationLabels(
+  labels: StarField['constellationLabels'],
+  language: Language,
+): TextLabel[] {
+  return labels.map(({ constellationId, x, y }) =>
+    createTextLabel(
+      loadConstellationText(constellationId, language).name,
+      LABEL_STYLES.figure,
+      (size) => [{ x, y, anchor: 'center' }, ...listPositionsAround({ x, y, radius: 0 }, size)],
+    ),
+  );
+}
+
+/** Keeps labels below the header and off `discs` and prominent stars, and if possible off lines. */
+export function createChartConstraints(
+  field: StarField,
+  figure: StarFigure,
+  discs: readonly Disc[],
+): Required<LabelConstraints> {
+  const { width, height, headerBottom } = field.frame;
+  const stars = [
+    ...figure.stars,
+    ...field.stars.filter((star) => star.magnitude <= MAX_PROMINENT_MAGNITUDE),
+  ];
+  return {
+    bounds: {
+      left: MARGINS.side,
+      top: headerBottom + MARGINS.top,
+      right: width - MARGINS.side,
+      bottom: height - MARGINS.bottom,
+    },
+    obstacles: [...discs, ...stars.map(getStarDisc)].map(getDiscBox),
+    avoidedSegments: [...figure.lines, ...field.lines],
+  };
+}
