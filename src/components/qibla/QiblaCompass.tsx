@@ -51,7 +51,7 @@ export function QiblaCompass({ place, bearingDeg, distanceKm, heading }: QiblaCo
     <ScrollView
       alwaysBounceVertical={false}
       showsVerticalScrollIndicator={false}
-      contentContainerClassName="grow justify-between"
+      contentContainerClassName="grow"
     >
       <TurnHint heading={heading} bearingDeg={bearingDeg} isAligned={isAligned} />
       {/* The corners of the rotating layers reach outside the dial's frame. */}
@@ -66,12 +66,8 @@ export function QiblaCompass({ place, bearingDeg, distanceKm, heading }: QiblaCo
         />
       </View>
       <QiblaMetrics placeName={place.name} bearingDeg={bearingDeg} distanceKm={distanceKm} />
-      <View className="gap-2 p-3">
-        {heading.isAccuracyLow ? (
-          <CalibrationNotice />
-        ) : (
-          <SunCheckNotice sunCheck={sunCheck} timeZone={place.timeZone} />
-        )}
+      <View className="grow justify-end gap-2 p-3">
+        {heading.isAccuracyLow && <CalibrationNotice />}
         {heading.isApproximate && (
           <InlineNotice
             icon="magnet"
@@ -79,6 +75,7 @@ export function QiblaCompass({ place, bearingDeg, distanceKm, heading }: QiblaCo
             message={t('qibla.approximate.message')}
           />
         )}
+        {!heading.isAccuracyLow && <SunCheckNotice sunCheck={sunCheck} timeZone={place.timeZone} />}
       </View>
     </ScrollView>
   );

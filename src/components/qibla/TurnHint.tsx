@@ -11,7 +11,7 @@ import { AppText } from '../AppText';
 import type { IconName } from '../Icon';
 import { Icon } from '../Icon';
 
-const TURN_ICONS = { left: 'arrow-up-left', right: 'arrow-up-right' } as const;
+const TURN_ICONS = { left: 'arrow-left-top', right: 'arrow-right-top' } as const;
 
 /** In a narrower window, the longest hint does not fit on one line of the headline style. */
 const MIN_HEADLINE_WIDTH = 375;
@@ -28,7 +28,7 @@ function HintText({ title, message, icon, color, hasLongTitle = false }: HintTex
   const titleVariant = useWindowDimensions().width < MIN_HEADLINE_WIDTH ? 'title' : 'headline';
 
   return (
-    <View accessible className="px-3 pt-2">
+    <View accessible className="grow justify-center px-3 pt-1">
       <View className="flex-row items-center justify-center gap-2">
         {icon && <Icon name={icon} size={30} color="accent" />}
         <AppText

@@ -39,6 +39,8 @@ export function Countdown({ nextPrayer, nowMs, layout }: CountdownProps) {
     .filter(Boolean);
   // Arabic writes one and two without a digit, which must not change the height of the line.
   const minHeight = getTypeStyle(numberVariant, getScript(locale.language)).lineHeight;
+  // Arabic's taller line has room for marks above and below the letters, which digits lack.
+  const marginVertical = (getTypeStyle(numberVariant, 'latin').lineHeight - minHeight) / 2;
 
   return (
     <View
@@ -50,7 +52,10 @@ export function Countdown({ nextPrayer, nowMs, layout }: CountdownProps) {
       <AppText variant="heading" weight="medium">
         {t('today.countdown.lead', { prayer })}
       </AppText>
-      <View className="shrink flex-row flex-wrap items-baseline gap-x-2" style={{ minHeight }}>
+      <View
+        className="shrink flex-row flex-wrap items-baseline gap-x-2"
+        style={{ minHeight, marginVertical }}
+      >
         {parts.map((part, index) => (
           <AppText
             key={index}

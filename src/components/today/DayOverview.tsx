@@ -16,6 +16,8 @@ import { useNow } from '@/hooks/useNow';
 import { usePrayerSchedule } from '@/hooks/usePrayerSchedule';
 import { usePrayerSettingsStore } from '@/stores/prayer-settings.store';
 
+import { CrescentCard } from '../crescent/CrescentCard';
+import { DeclarationBanner } from '../crescent/DeclarationBanner';
 import { MoonMansionRow } from '../mansions/MoonMansionRow';
 import { NotificationNotice } from '../NotificationNotice';
 import { Screen } from '../Screen';
@@ -54,6 +56,7 @@ export function DayOverview({ place }: { place: Place }) {
   const [viewportHeight, handleViewportLayout] = useLayoutHeight();
   const [headerHeight, handleHeaderLayout] = useLayoutHeight();
   const [timetableHeight, handleTimetableLayout] = useLayoutHeight();
+  const [footerHeight, handleFooterLayout] = useLayoutHeight();
   const freeHeight = (viewportHeight ?? Infinity) - (headerHeight ?? 0) - (timetableHeight ?? 0);
 
   return (
@@ -70,7 +73,7 @@ export function DayOverview({ place }: { place: Place }) {
             nowMs={nowMs}
             sunAltitudeDeg={sunAltitudeDeg}
             schedule={schedule}
-            sunPathHeight={getSunPathHeight(freeHeight)}
+            sunPathHeight={getSunPathHeight(freeHeight, footerHeight ?? 0)}
           >
             <View onLayout={handleHeaderLayout}>
               <PlaceHeader placeName={place.name} />
@@ -93,13 +96,17 @@ export function DayOverview({ place }: { place: Place }) {
                 {methodOffer && (
                   <MethodOffer suggestion={methodOffer} countryCode={place.countryCode} />
                 )}
+                {declaration && <DeclarationBanner declaration={declaration} today={day.date} />}
+                {hasCrescentCard && <CrescentCard date={day.date} place={place} />}
               </View>
             )}
             <ClockNote place={place} nowMs={nowMs} />
             <PrayerList rows={rows} timeZone={place.timeZone} />
             <HighLatitudeNote day={day} />
           </View>
-          <MoonMansionRow nowMs={nowMs} timeZone={place.timeZone} />
+          <View onLayout={handleFooterLayout}>
+            <MoonMansionRow nowMs={nowMs} timeZone={place.timeZone} />
+          </View>
         </ScrollView>
       </View>
     </Screen>

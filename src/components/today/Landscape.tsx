@@ -8,7 +8,7 @@ import type { ColorStop } from '@/theme/color-math';
 import { interpolateColor } from '@/theme/color-math';
 
 import { Glow } from '../graphics/Glow';
-import type { Point } from '../graphics/svg-path';
+import type { Point } from '@/domain/sky-map/plane';
 import type { SunPathGeometry } from './sun-path-geometry';
 
 const HALO_RADIUS = 62;

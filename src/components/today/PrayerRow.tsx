@@ -46,6 +46,7 @@ export const PrayerRow = memo(function PrayerRow({
   const { notify, isDisabled, toggleNotification } = useNotificationToggles();
   const prayer = t(`prayers.${name}`);
   const isNext = status === 'next';
+  const activeBellColor = isNext ? 'accent' : 'textSecondary';
   const textProps = {
     color: TEXT_COLORS[status],
     weight: isNext ? 'semibold' : 'regular',
@@ -84,7 +85,7 @@ export const PrayerRow = memo(function PrayerRow({
         <Icon
           name={notify[name] ? 'bell' : 'bell-off-outline'}
           size={20}
-          color={notify[name] ? TEXT_COLORS[status] : 'textTertiary'}
+          color={notify[name] ? activeBellColor : 'textTertiary'}
         />
       </Touchable>
       {hasDivider && <Divider className="absolute inset-x-3 top-0" />}

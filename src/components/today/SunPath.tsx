@@ -10,7 +10,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { SUN_COLORS } from '@/theme/body-style';
 
 import { Drawing } from '../graphics/Drawing';
-import type { Point } from '../graphics/svg-path';
+import type { Point } from '@/domain/sky-map/plane';
 import { formatPoint } from '../graphics/svg-path';
 import type { SunPathGeometry } from './sun-path-geometry';
 import { SunPathLabels } from './SunPathLabels';

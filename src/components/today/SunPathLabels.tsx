@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { PrayerName } from '@/domain/prayer/prayer-settings';
 import { mapPrayers } from '@/domain/prayer/prayer-settings';
-import { getDistance } from '@/domain/star-chart/shapes';
+import { getDistance } from '@/domain/sky-map/plane';
 
 import { DrawingLabel } from '../graphics/DrawingLabel';
-import type { Point } from '../graphics/svg-path';
+import type { Point } from '@/domain/sky-map/plane';
+import { estimateTextSize } from '../graphics/estimate-text-size';
 import type { SunPathGeometry } from './sun-path-geometry';
 import { layOutSunPathLabels } from './sun-path-labels';
 
@@ -22,7 +23,9 @@ interface SunPathLabelsProps {
 export function SunPathLabels({ geometry, sun, nextPrayerName }: SunPathLabelsProps) {
   const { t } = useTranslation();
   const labels = useMemo(() => {
-    const labelWidths = mapPrayers((name) => t(`prayers.${name}`).length * 7);
+    const labelWidths = mapPrayers(
+      (name) => estimateTextSize(t(`prayers.${name}`), 'caption').width,
+    );
     return layOutSunPathLabels(geometry, labelWidths);
   }, [geometry, t]);
 

@@ -3,7 +3,7 @@ import { computeHorizonMatrix } from '@/domain/astronomy/sky-snapshot';
 import { toUnitVector, transformVector } from '@/domain/astronomy/vector';
 import { loadStarColumns } from '@/domain/catalog/load-star-catalog';
 
-import type { Point } from '../graphics/svg-path';
+import type { Point } from '@/domain/sky-map/plane';
 
 export interface ProjectedStar extends Point {
   starIndex: number;

@@ -1,11 +1,12 @@
 /** The Sun's altitude against time, in points from the top left corner of the drawing. */
+import { RADIANS_PER_DEGREE } from '@/domain/astronomy/angles';
 import type { Observer } from '@/domain/astronomy/observer';
 import { createHorizontalTrack } from '@/domain/astronomy/track';
 import type { PrayerName } from '@/domain/prayer/prayer-settings';
 import { mapPrayers } from '@/domain/prayer/prayer-settings';
 import type { PrayerDay } from '@/domain/prayer/prayer-times';
 
-import type { Point } from '../graphics/svg-path';
+import type { Point } from '@/domain/sky-map/plane';
 
 export interface SunPathGeometry {
   width: number;
@@ -20,6 +21,7 @@ export interface SunPathGeometry {
 
 const MIN_HEIGHT = 48;
 const MIN_LABELLED_HEIGHT = 96;
+const MIN_HEIGHT_ABOVE_FOOTER = 128;
 const MAX_HEIGHT = 184;
 
 const GROUND_FRACTION = 0.36;
@@ -32,9 +34,19 @@ const MAX_NOON_HEIGHT = 82;
 const TOP_MARGINS = { plain: 10, labelled: 28 };
 const CURVE_STEP_COUNT = 96;
 
-/** Returns the height of the drawing on a screen that has `freeHeight` points to spare. */
-export function getSunPathHeight(freeHeight: number): number {
-  return Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, freeHeight));
+/**
+ * Returns the height of the drawing on a screen that has `freeHeight` points to spare. It leaves
+ * `footerHeight` of them only when that costs the drawing little.
+ */
+export function getSunPathHeight(freeHeight: number, footerHeight: number): number {
+  const heightAboveFooter = freeHeight - footerHeight;
+  const height = heightAboveFooter >= MIN_HEIGHT_ABOVE_FOOTER ? heightAboveFooter : freeHeight;
+  return Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, height));
+}
+
+/** The sine keeps the curve round where the Sun passes overhead; the angle has a corner there. */
+function getRelativeHeight(altitudeDeg: number): number {
+  return Math.sin(altitudeDeg * RADIANS_PER_DEGREE);
 }
 
 export function createSunPathGeometry(
@@ -61,14 +73,14 @@ export function createSunPathGeometry(
   // Polar night has no altitude above the horizon, and polar day none below it.
   const peakDeg = Math.max(1, ...samples.map((sample) => sample.altitudeDeg));
   const depthDeg = Math.max(1, -altitudesDeg.fajr, -altitudesDeg.isha);
-  const pointsPerDegree = Math.min(
-    Math.min(MAX_NOON_HEIGHT, horizonY - topMargin) / peakDeg,
-    (groundHeight * TWILIGHT_FRACTION) / depthDeg,
+  const zenithHeight = Math.min(
+    Math.min(MAX_NOON_HEIGHT, horizonY - topMargin) / getRelativeHeight(peakDeg),
+    (groundHeight * TWILIGHT_FRACTION) / getRelativeHeight(depthDeg),
   );
 
   const projectSun = (instantMs: number, altitudeDeg: number) => ({
     x: (width * (instantMs - startMs)) / durationMs,
-    y: horizonY - altitudeDeg * pointsPerDegree,
+    y: horizonY - getRelativeHeight(altitudeDeg) * zenithHeight,
   });
 
   return {

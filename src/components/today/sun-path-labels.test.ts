@@ -4,7 +4,8 @@ import { toObserver } from '@/domain/places/place';
 import { DEFAULT_PRAYER_SETTINGS, mapPrayers, METHOD_IDS } from '@/domain/prayer/prayer-settings';
 import { calculatePrayerDay } from '@/domain/prayer/prayer-times';
 import { getLabelBox } from '@/domain/star-chart/label-layout';
-import { containsBox, containsPoint, overlapsBox } from '@/domain/star-chart/shapes';
+import { containsPoint } from '@/domain/sky-map/plane';
+import { containsBox, overlapsBox } from '@/domain/star-chart/shapes';
 import { addDays } from '@/domain/time/civil-date';
 
 import { createSunPathGeometry } from './sun-path-geometry';
