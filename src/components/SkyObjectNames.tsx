@@ -8,17 +8,19 @@ import { AppText } from './AppText';
 import { HeritageText } from './HeritageText';
 
 const ARABIC_FONT_SIZE = { min: 17, max: 24 };
-/** A longer name is set smaller, in proportion. */
 const FULL_SIZE_CHARACTER_COUNT = 11;
 
-/** An Arabic name in the size of a list row. */
-export function RowArabicName({ name, align }: { name: string } & Pick<AppTextProps, 'align'>) {
+function fitArabicFontSize(name: string): number {
   const { min, max } = ARABIC_FONT_SIZE;
-  const fontSize = Math.round(max * Math.min(1, FULL_SIZE_CHARACTER_COUNT / name.length));
+  return Math.max(min, Math.round(max * Math.min(1, FULL_SIZE_CHARACTER_COUNT / name.length)));
+}
+
+/** An Arabic name in a list row. At the row's end it shares the line, so a long name shrinks. */
+export function RowArabicName({ name, align }: { name: string } & Pick<AppTextProps, 'align'>) {
   return (
     // Phones clip glyphs to the text's box, and Amiri's madda reaches beyond its advance width.
     <HeritageText
-      fontSize={Math.max(min, fontSize)}
+      fontSize={align === 'end' ? fitArabicFontSize(name) : ARABIC_FONT_SIZE.max}
       align={align}
       className="-mx-1 -mb-0.5 -mt-1.5 shrink px-1"
     >

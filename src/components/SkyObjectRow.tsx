@@ -17,7 +17,7 @@ import { SkyObjectBadge } from './SkyObjectBadge';
 import { SkyObjectNames } from './SkyObjectNames';
 import { Touchable } from './Touchable';
 
-function describeKind(object: SkyObject, language: Language, t: TFunction): string {
+export function describeKind(object: SkyObject, language: Language, t: TFunction): string {
   switch (object.kind) {
     case 'star': {
       const { constellationId } = getStarByHip(object.hip);

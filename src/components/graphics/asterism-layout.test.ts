@@ -1,6 +1,6 @@
 import { getConstellation, loadConstellations } from '@/domain/catalog/load-constellations';
 import { getMansion, loadMansions } from '@/domain/mansions/load-mansions';
-import { getDistance } from '@/domain/star-chart/shapes';
+import { getDistance } from '@/domain/sky-map/plane';
 
 import { createConstellationAsterism, createMansionAsterism } from './asterism';
 import { layOutAsterism } from './asterism-layout';

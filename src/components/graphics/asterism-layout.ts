@@ -1,5 +1,7 @@
-import type { Point, Segment } from '@/domain/star-chart/shapes';
-import { getBoundingBox, getBoxCenter, getDistance, trimSegment } from '@/domain/star-chart/shapes';
+import type { Point } from '@/domain/sky-map/plane';
+import { getBoxCenter, getDistance } from '@/domain/sky-map/plane';
+import type { Segment } from '@/domain/star-chart/shapes';
+import { getBoundingBox, trimSegment } from '@/domain/star-chart/shapes';
 
 import type { Asterism, AsterismField, AsterismStar } from './asterism';
 

@@ -1,6 +1,6 @@
 /** SVG path data. Each SVG element is a native view, so shapes of one style are joined in one path. */
 import { RADIANS_PER_DEGREE } from '@/domain/astronomy/angles';
-import type { Point } from '@/domain/star-chart/shapes';
+import type { Point } from '@/domain/sky-map/plane';
 
 export type { Point };
 

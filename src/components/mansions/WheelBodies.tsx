@@ -6,8 +6,8 @@ import { computeLongitudeJ2000Deg } from '@/domain/astronomy/longitudes';
 import { computeMoonPhase } from '@/domain/astronomy/moon-phase';
 import type { MansionVisit } from '@/domain/mansions/visits';
 import { calculateVisitPhase, listMansionVisits } from '@/domain/mansions/visits';
-import type { Point } from '@/domain/star-chart/shapes';
-import { getDistance } from '@/domain/star-chart/shapes';
+import type { Point } from '@/domain/sky-map/plane';
+import { getDistance } from '@/domain/sky-map/plane';
 import { useTheme } from '@/hooks/useTheme';
 import { createMoonPhasePath } from '@/theme/body-style';
 

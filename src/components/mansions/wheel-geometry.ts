@@ -9,7 +9,7 @@ import {
   MANSION_COUNT,
   MANSION_WIDTH_DEG,
 } from '@/domain/mansions/sectors';
-import type { Point } from '@/domain/star-chart/shapes';
+import type { Point } from '@/domain/sky-map/plane';
 
 /** The outer radius of each ring. `frame` adds room for the rim's stroke. */
 export const WHEEL_RADII = {
