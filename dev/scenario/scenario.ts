@@ -41,7 +41,7 @@ const scenarioSchema = z.object({
   compass: z.enum(['normal', 'interference', 'missing']).default('normal'),
   magneticHeadingDeg: z.coerce.number<number | string>().default(209),
   notificationPermission: z.enum(['granted', 'willGrant', 'willDeny', 'denied']).default('granted'),
-  platform: z.enum(['ios', 'android']).default('ios'),
+  operatingSystem: z.enum(['ios', 'android']).default('ios'),
   storage: z.enum(['working', 'unreadable', 'unwritable']).default('working'),
 
   // The network.
