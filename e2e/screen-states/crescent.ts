@@ -1,5 +1,6 @@
 import type { Locator } from '@playwright/test';
 
+import { causeRenderError } from '../support/render-error';
 import type { ScreenState } from '../support/screen-state';
 
 const path = '/crescent';
@@ -63,4 +64,5 @@ export const screenStates: ScreenState[] = [
     scenario: { now: '2027-02-16T12:00+03:00', feedAgeDays: 8 },
     prepareState: scrollToReports,
   },
+  { name: 'render-error', path, scenario: { now }, prepareState: causeRenderError },
 ];

@@ -12,8 +12,8 @@ export const MOON_RADIUS = 18;
 
 const POINTS_PER_DEGREE = 13;
 const LOWER_BODY_Y = HORIZON_Y + 64;
-const MOON_HEIGHT_RANGE = { min: 30, max: 70 };
-const TRACK_HEIGHT_RANGE = { min: 62, max: 124 };
+const MOON_HEIGHT_RANGE = { min: 30, max: 66 };
+const TRACK_HEIGHT_RANGE = { min: 62, max: 114 };
 
 /** The widths kept free for the labels beside the Moon and beside the start of its track. */
 const MOON_LABEL_WIDTH = 178;

@@ -102,8 +102,11 @@ describe('a mid-month evening', () => {
 });
 
 describe('extreme places', () => {
-  it.each(['2027-06-05', '2027-12-28'])('reports no sunset in Tromsø on %s', (isoDate) => {
-    expect(evaluateDate(isoDate, TROMSO)).toEqual({ status: 'no_sunset' });
+  it.each([
+    ['2027-06-05', true],
+    ['2027-12-28', false],
+  ])('reports no sunset in Tromsø on %s', (isoDate, isSunUp) => {
+    expect(evaluateDate(isoDate, TROMSO)).toEqual({ status: 'no_sunset', isSunUp });
   });
 
   it('reports no moonset when the young Moon is circumpolar', () => {
