@@ -19,7 +19,7 @@ export function TimeShiftNote({ decision }: { decision: TimeShiftDecision }) {
   const moment = status === 'bestDarkMoment' ? 'atBestDarkMoment' : 'atTransit';
 
   return (
-    <View className="mx-5 flex-row items-center gap-3 border-b border-border py-2">
+    <View className="mx-4 flex-row items-center gap-3 border-b border-border py-2">
       <View role="alert" aria-live="polite" className="flex-1">
         <AppText variant="subhead">{t(`skyMap.selection.causes.${cause}`)}</AppText>
         <AppText variant="caption" color="textSecondary">

@@ -48,7 +48,11 @@ export function getObjectDirection(object: SkyObject, frame: SkyFrame): Vector3 
 }
 
 function listLineStarIndices(object: SkyObject): number[] {
-  if (object.kind === 'mansion') return getMansion(object.index).lines.flat().map(getStarIndex);
+  if (object.kind === 'mansion') {
+    const { clusterId, lines } = getMansion(object.index);
+    // At the map's scale, lines would merge a cluster's stars.
+    return clusterId ? [] : lines.flat().map(getStarIndex);
+  }
   if (object.kind !== 'constellation') return [];
   return getConstellation(object.constellationId).lineStarIndices;
 }

@@ -9,7 +9,7 @@ export interface LabelCandidate {
   anchorPoint: Point;
   /** The distance that the label keeps from `anchorPoint`. */
   gap: number;
-  /** Unit vectors from `anchorPoint` to the positions to try, best first. Zero centres the label. */
+  /** From `anchorPoint` to the positions to try, best first, in gaps. Zero centres the label. */
   directions: readonly Point[];
   /** Whether the label is dropped, rather than placed against the mark of another object. */
   isOptional: boolean;
@@ -44,7 +44,12 @@ export const SIDE_DIRECTIONS: readonly Point[] = [
   { x: -DIAGONAL, y: DIAGONAL },
 ];
 
-export const CENTERED_DIRECTIONS: readonly Point[] = [{ x: 0, y: 0 }, ...SIDE_DIRECTIONS];
+/** For an extended figure: on its centre, beside that, and then four gaps away. */
+export const FIGURE_DIRECTIONS: readonly Point[] = [
+  { x: 0, y: 0 },
+  ...SIDE_DIRECTIONS,
+  ...SIDE_DIRECTIONS.map(({ x, y }) => ({ x: 4 * x, y: 4 * y })),
+];
 
 /** Moves the point of contact from the middle of a side to a corner as the direction tilts. */
 function getAlignment(component: number): number {

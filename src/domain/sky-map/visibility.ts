@@ -25,13 +25,18 @@ export function getLimitingMagnitude(detailZoom: number): number {
   return Math.round(magnitude / MAGNITUDE_STEP) * MAGNITUDE_STEP;
 }
 
+export function isTelescopicBody(id: MapBody['id']): boolean {
+  'worklet';
+  return id === 'uranus' || id === 'neptune';
+}
+
 /** Uranus and Neptune appear together with the faintest stars. */
 export function isBodyDrawn(body: MapBody, detailZoom: number): boolean {
   'worklet';
-  const needsTelescope = body.id === 'uranus' || body.id === 'neptune';
+
   return (
     isAboveHorizon(body.point) &&
-    (!needsTelescope || getLimitingMagnitude(detailZoom) === CATALOG_MAGNITUDE)
+    (!isTelescopicBody(body.id) || getLimitingMagnitude(detailZoom) === CATALOG_MAGNITUDE)
   );
 }
 

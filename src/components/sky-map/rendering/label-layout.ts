@@ -6,11 +6,7 @@ import type {
   PlacedLabel,
   PlacementConstraints,
 } from '@/domain/sky-map/label-placement';
-import {
-  CENTERED_DIRECTIONS,
-  placeLabels,
-  SIDE_DIRECTIONS,
-} from '@/domain/sky-map/label-placement';
+import { FIGURE_DIRECTIONS, placeLabels, SIDE_DIRECTIONS } from '@/domain/sky-map/label-placement';
 import type { MapLabel } from '@/domain/sky-map/map-labels';
 import type { Box, Point, Size } from '@/domain/sky-map/plane';
 import { containsPoint, createBox, getDistance } from '@/domain/sky-map/plane';
@@ -63,7 +59,7 @@ function getSectorSpacing(label: MapLabel, anchorPoint: Point, { scene, view }: 
   const directions = [
     { x, y },
     { x: -x, y: -y },
-  ].concat(label.emphasis === 'selected' ? CENTERED_DIRECTIONS : []);
+  ].concat(label.emphasis === 'selected' ? SIDE_DIRECTIONS.concat({ x: 0, y: 0 }) : []);
   return { gap: halfWidth + 2, directions };
 }
 
@@ -108,7 +104,7 @@ function listCandidates(input: LabelLayoutInput, reticleBox: Box | null): LabelC
         ? getSectorSpacing(label, anchorPoint, input)
         : {
             gap: markRadius + MARK_GAP,
-            directions: isFigure ? CENTERED_DIRECTIONS : SIDE_DIRECTIONS,
+            directions: isFigure ? FIGURE_DIRECTIONS : SIDE_DIRECTIONS,
           };
     const isOptional = isFigure && label.emphasis !== 'selected';
     const size = measureLabel(labelIndex);

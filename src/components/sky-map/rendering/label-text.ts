@@ -4,6 +4,7 @@ import type { Language } from '@/domain/language';
 import { getScript } from '@/domain/language';
 import { getMansion } from '@/domain/mansions/load-mansions';
 import type { MapLabel } from '@/domain/sky-map/map-labels';
+import { isTelescopicBody } from '@/domain/sky-map/visibility';
 import { getSkyObjectName } from '@/i18n/sky-object-name';
 import type { ColorToken } from '@/theme/colors';
 
@@ -67,5 +68,7 @@ export function createLabelLines(label: MapLabel, context: TextContext): TextLin
   const { object, emphasis } = label;
   if (object.kind === 'mansion') return createMansionLines(label, object.index, context);
   const name = getSkyObjectName(object, context.language);
-  return [createTextLine(name, emphasis === 'selected' ? 'selected' : object.kind, context)];
+  if (emphasis === 'selected') return [createTextLine(name, 'selected', context)];
+  const isFaintBody = object.kind === 'planet' && isTelescopicBody(object.body);
+  return [createTextLine(name, isFaintBody ? 'star' : object.kind, context)];
 }

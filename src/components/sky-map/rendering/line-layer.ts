@@ -5,7 +5,7 @@ import { DETAILED_BAND_ZOOM } from '@/domain/sky-map/map-labels';
 import { getAzimuthPoint, listSegmentPoints } from '@/domain/sky-map/projection';
 
 import type { LayerInput } from './layer-input';
-import { clipToCircle, drawCircle, drawSegments, ORIGIN } from './skia-drawing';
+import { drawCircle, drawSegments, ORIGIN } from './skia-drawing';
 
 const RETICLE_TICK_LENGTH = 4;
 
@@ -65,10 +65,9 @@ function drawReticle(canvas: SkCanvas, { scene, style, radius }: LayerInput) {
   canvas.restore();
 }
 
-/** The layer that is masked beneath the labels. */
 export function drawLineLayer(canvas: SkCanvas, input: LayerInput) {
   'worklet';
-  clipToCircle(canvas, input.radius);
+
   drawConstellationLines(canvas, input);
   drawMansionBand(canvas, input);
   drawHighlightLines(canvas, input);

@@ -71,7 +71,7 @@ export function createMapStyle(options: MapStyleOptions): MapStyle {
       Object.entries(BODY_COLORS).map(([name, color]) => [name, adaptColor(color)]),
     ) as BodyColors,
     skyTints: {
-      milkyWay: applyOpacity(adaptColor('#B4C0E8'), theme.isRedMode ? 0.26 : 0.4),
+      milkyWay: applyOpacity(adaptColor('#9DB0F0'), theme.isRedMode ? 0.28 : 0.46),
       mansionBand: applyOpacity(colors.mapHighlight, 0.16),
     },
     skyProgram: getSkyProgram(),

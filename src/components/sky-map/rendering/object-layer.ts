@@ -13,23 +13,23 @@ import {
 
 import { getBodyRadius } from './body-radius';
 import type { LayerInput } from './layer-input';
-import {
-  clipToCircle,
-  clipToSvgPath,
-  drawCircle,
-  drawDots,
-  drawGlow,
-  ORIGIN,
-} from './skia-drawing';
+import { clipToSvgPath, drawCircle, drawDots, drawGlow, ORIGIN } from './skia-drawing';
+
+const MAX_BRIGHT_MAGNITUDE = 3.5;
 
 /** A selected mansion's stars glow as a star of this magnitude does. */
 const LIT_STAR_MAGNITUDE = 2.5;
 
-function drawStars(canvas: SkCanvas, { scene, style, radius, detailZoom }: LayerInput) {
+function drawStars(
+  canvas: SkCanvas,
+  input: LayerInput,
+  isIncluded: (magnitude: number) => boolean,
+) {
   'worklet';
+  const { scene, style, radius, detailZoom } = input;
   const limitingMagnitude = getLimitingMagnitude(detailZoom);
   style.starGroups.forEach(({ magnitude, color, starIndices }) => {
-    if (magnitude > limitingMagnitude) return;
+    if (magnitude > limitingMagnitude || !isIncluded(magnitude)) return;
     const centers = listIndexedPoints(scene.starPoints, starIndices, radius);
     const starRadius = getStarRadius(magnitude, detailZoom);
     if (magnitude <= STAR_GLOW_MAGNITUDE) {
@@ -89,13 +89,16 @@ function drawBodyMark(canvas: SkCanvas, body: MapBody, input: LayerInput) {
   }
 }
 
-/** Stars and bodies. */
-export function drawObjectLayer(canvas: SkCanvas, input: LayerInput) {
+export function drawFaintStars(canvas: SkCanvas, input: LayerInput) {
+  'worklet';
+  drawStars(canvas, input, (magnitude) => magnitude > MAX_BRIGHT_MAGNITUDE);
+}
+
+export function drawBrightObjects(canvas: SkCanvas, input: LayerInput) {
   'worklet';
   const { scene, radius, detailZoom } = input;
-  clipToCircle(canvas, radius);
   drawLitStars(canvas, input);
-  drawStars(canvas, input);
+  drawStars(canvas, input, (magnitude) => magnitude <= MAX_BRIGHT_MAGNITUDE);
 
   // In reverse, so that the Moon covers a planet and a new Moon's large mark never hides the Sun.
   const bodies = scene.bodies.filter((body) => isBodyDrawn(body, detailZoom)).reverse();

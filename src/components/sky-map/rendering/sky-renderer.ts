@@ -18,9 +18,9 @@ import { layoutLabels } from './label-layout';
 import type { LayerInput } from './layer-input';
 import { drawLineLayer } from './line-layer';
 import type { MapStyle } from './map-style';
-import { drawObjectLayer } from './object-layer';
+import { drawBrightObjects, drawFaintStars } from './object-layer';
 import { drawRingMarks } from './ring-marks';
-import { drawPictureAt, recordPicture } from './skia-drawing';
+import { clipToCircle, drawPictureAt, recordPicture } from './skia-drawing';
 import type { StyledScene } from './styled-scene';
 import type { TextCache } from './text-cache';
 import { createTextCache } from './text-cache';
@@ -43,7 +43,8 @@ export interface SkyRenderer {
 
 interface Layers {
   input: LayerInput;
-  pictures: Record<'backdrop' | 'lines' | 'objects', SkPicture>;
+  /** `masked` is cut away beneath the labels. */
+  pictures: Record<'backdrop' | 'masked' | 'objects', SkPicture>;
 }
 
 /** A Canvas that renders reads the frame on the JS thread, by when it may not be the latest. */
@@ -55,8 +56,15 @@ function recordLayers({ scene, style, view }: RenderInput): Layers {
   const input = { scene, style, detailZoom, radius: detailZoom * REFERENCE_RADIUS };
   const pictures = {
     backdrop: recordPicture((canvas) => drawBackdropLayer(canvas, input)),
-    lines: recordPicture((canvas) => drawLineLayer(canvas, input)),
-    objects: recordPicture((canvas) => drawObjectLayer(canvas, input)),
+    masked: recordPicture((canvas) => {
+      clipToCircle(canvas, input.radius);
+      drawLineLayer(canvas, input);
+      drawFaintStars(canvas, input);
+    }),
+    objects: recordPicture((canvas) => {
+      clipToCircle(canvas, input.radius);
+      drawBrightObjects(canvas, input);
+    }),
   };
   return { input, pictures };
 }
@@ -84,7 +92,7 @@ function drawLayers(canvas: SkCanvas, layers: Layers, view: MapView, labels: Pla
     const rect = { x: left, y: top, width: right - left, height: bottom - top };
     canvas.clipRect(rect, ClipOp.Difference, false);
   });
-  drawLayer(layers.pictures.lines);
+  drawLayer(layers.pictures.masked);
   canvas.restore();
   drawLayer(layers.pictures.objects);
 }
@@ -95,6 +103,7 @@ export function createSkyRenderer(): SkyRenderer {
   let cachedLayers: Layers | null = null;
   let cachedTexts: TextCache | null = null;
   let placedLabels: PlacedLabel[] = [];
+  let previousInput: RenderInput | null = null;
 
   const refreshCaches = (input: RenderInput) => {
     const { scene, style, view } = input;
@@ -108,7 +117,6 @@ export function createSkyRenderer(): SkyRenderer {
     if (!cachedLayers || !isSameStyle || !isSameSky) {
       disposeLayers(cachedLayers);
       cachedLayers = recordLayers(input);
-      placedLabels = [];
     }
     return { layers: cachedLayers, texts: cachedTexts };
   };
@@ -118,13 +126,18 @@ export function createSkyRenderer(): SkyRenderer {
     const { labels, starMagnitudes } = style;
     const { layers, texts } = refreshCaches(input);
     const getSprite = (labelIndex: number) => texts.getSprite(labels[labelIndex]!.lines);
+    const isPanOrTurn =
+      previousInput?.scene === scene &&
+      previousInput.style === style &&
+      previousInput.view.radius === view.radius;
+    previousInput = input;
     placedLabels = layoutLabels({
       scene,
       view,
       obstacles,
       labels,
       starMagnitudes,
-      previousLabels: placedLabels,
+      previousLabels: isPanOrTurn ? placedLabels : [],
       measureLabel: getSprite,
     });
 
@@ -144,7 +157,7 @@ export function createSkyRenderer(): SkyRenderer {
     renderFrame,
     getLabelTargets: () =>
       placedLabels.map(({ labelIndex, box }) => ({
-        object: cachedLayers!.input.style.labels[labelIndex]!.object,
+        object: previousInput!.style.labels[labelIndex]!.object,
         box,
       })),
     dispose: () => {

@@ -23,7 +23,7 @@ export interface SkyTints {
 
 const TEXTURE_SIZE = 384;
 const TEXTURE_SCALE = TEXTURE_SIZE / 2 / MILKY_WAY_EXTENT;
-const BLUR_SIGMA = 2.2;
+const BLUR_SIGMA = 2.8;
 const LEVEL_OPACITY = 0.24;
 const ZERO_VECTOR: Vector3 = { x: 0, y: 0, z: 0 };
 
