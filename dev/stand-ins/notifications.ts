@@ -28,7 +28,7 @@ export function createNotificationsStandIn(scenario: Scenario) {
     },
     getPermission: () => Promise.resolve(permission),
     requestPermission: () => {
-      const canPrompt = scenario.platform === 'ios' || channelName !== null;
+      const canPrompt = scenario.operatingSystem === 'ios' || channelName !== null;
       if (permission === 'undetermined' && canPrompt) {
         permission = scenario.notificationPermission === 'willDeny' ? 'denied' : 'granted';
       }

@@ -65,7 +65,7 @@ export const screenStates: ScreenState[] = [
   {
     name: 'notifications-exact-alarm',
     path: NOTIFICATIONS_PATH,
-    scenario: { notify: ['fajr'], platform: 'android' },
+    scenario: { notify: ['fajr'], operatingSystem: 'android' },
   },
   { name: 'notifications-no-place', path: NOTIFICATIONS_PATH, scenario: { places: [] } },
   {

@@ -4,6 +4,7 @@ import { usePreferencesStore } from '@/stores/preferences.store';
 
 import { SwitchRow } from '../SwitchRow';
 import { DeleteDataRow } from './DeleteDataRow';
+import { RefreshFeedRow } from './RefreshFeedRow';
 import { SettingsGroup } from './SettingsGroup';
 
 export function DataGroup() {
@@ -13,6 +14,7 @@ export function DataGroup() {
 
   return (
     <SettingsGroup title={t('settings.groups.data')}>
+      <RefreshFeedRow />
       <SwitchRow
         icon="chart-line"
         title={t('settings.diagnostics.title')}

@@ -5,17 +5,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { deleteAllData } from '@/actions/delete-all-data';
 import { useServices } from '@/hooks/useServices';
 import { useDeletionStatusStore } from '@/stores/deletion-status.store';
+import { usePreferencesStore } from '@/stores/preferences.store';
 
 import { InlineNotice } from '../InlineNotice';
 
-/** Reports a failed "Delete all my data" above any screen, because Settings has closed by then. */
+/** Reports a failed "Delete all my data" above Onboarding, because Settings has closed by then. */
 export function DeletionFailedNotice() {
   const { t } = useTranslation();
   const services = useServices();
   const insets = useSafeAreaInsets();
   const hasDeletionFailed = useDeletionStatusStore((status) => status.hasDeletionFailed);
   const setDeletionFailed = useDeletionStatusStore((status) => status.setDeletionFailed);
-  if (!hasDeletionFailed) return null;
+  const isOnboarded = usePreferencesStore((preferences) => preferences.onboarded);
+  // After Onboarding, a retry would delete the new data without confirmation.
+  if (!hasDeletionFailed || isOnboarded) return null;
 
   return (
     <View className="absolute inset-x-3" style={{ top: insets.top }}>
