@@ -4,7 +4,9 @@ import type { PlaceDraft } from '@/domain/places/place';
 import { usePlacesStore } from '@/stores/places.store';
 
 /** Adds and activates a manual place that is not among the scenario's samples. */
-export function addActivePlace(fields: Pick<PlaceDraft, 'lat' | 'lon'> & Partial<PlaceDraft>) {
+export async function addActivePlace(
+  fields: Pick<PlaceDraft, 'lat' | 'lon'> & Partial<PlaceDraft>,
+) {
   const draft: PlaceDraft = {
     name: 'Camp',
     elevationM: 0,
@@ -13,5 +15,8 @@ export function addActivePlace(fields: Pick<PlaceDraft, 'lat' | 'lon'> & Partial
     source: 'manual',
     ...fields,
   };
-  act(() => usePlacesStore.getState().addPlace(draft, new Date(0)));
+  await act(() => {
+    usePlacesStore.getState().addPlace(draft, new Date(0));
+    return jest.advanceTimersByTimeAsync(0);
+  });
 }

@@ -178,7 +178,7 @@ describe('check by the Sun', () => {
     await renderQibla({ now: '2027-01-18T09:00+03:00' });
 
     // From Nairobi the Qibla is at 7°, and January's Sun stays in the south.
-    addActivePlace({ lat: -1.29, lon: 36.82, timeZone: 'Africa/Nairobi' });
+    await addActivePlace({ lat: -1.29, lon: 36.82, timeZone: 'Africa/Nairobi' });
 
     expect(screen.getByText(/Shadows point to the Qibla today at 12:5\d\./)).toBeOnTheScreen();
   });
@@ -192,7 +192,7 @@ describe('places without a bearing', () => {
   ])('says "%s" and stops the sensors', async (expectedTitle, lat, lon) => {
     const { sensors } = await renderQibla();
 
-    addActivePlace({ lat, lon });
+    await addActivePlace({ lat, lon });
 
     expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
     expect(sensors.getSubscriberCount()).toBe(0);

@@ -42,6 +42,8 @@ export function QiblaCompass({ place, bearingDeg, distanceKm, heading }: QiblaCo
   const nowMs = useNow();
   const dialSize = useDialSize();
   const isAligned = useQiblaAlignment(heading, bearingDeg);
+  // A short screen has room for either the metrics or the calibration prompt without scrolling.
+  const isNoticeFirst = heading.isAccuracyLow && dialSize === MIN_DIAL_SIZE;
   const sunCheck = useMemo(
     () => calculateSunCheck(toObserver(place), bearingDeg, nowMs, place.timeZone),
     [place, bearingDeg, nowMs],
@@ -65,17 +67,21 @@ export function QiblaCompass({ place, bearingDeg, distanceKm, heading }: QiblaCo
           isAligned={isAligned && !heading.isAccuracyLow}
         />
       </View>
-      <QiblaMetrics placeName={place.name} bearingDeg={bearingDeg} distanceKm={distanceKm} />
-      <View className="grow justify-end gap-2 p-3">
-        {heading.isAccuracyLow && <CalibrationNotice />}
-        {heading.isApproximate && (
-          <InlineNotice
-            icon="magnet"
-            title={t('qibla.approximate.title')}
-            message={t('qibla.approximate.message')}
-          />
-        )}
-        {!heading.isAccuracyLow && <SunCheckNotice sunCheck={sunCheck} timeZone={place.timeZone} />}
+      <View className={`grow justify-between ${isNoticeFirst ? 'flex-col-reverse' : 'flex-col'}`}>
+        <QiblaMetrics placeName={place.name} bearingDeg={bearingDeg} distanceKm={distanceKm} />
+        <View className="gap-2 p-3">
+          {heading.isAccuracyLow && <CalibrationNotice />}
+          {heading.isApproximate && (
+            <InlineNotice
+              icon="magnet"
+              title={t('qibla.approximate.title')}
+              message={t('qibla.approximate.message')}
+            />
+          )}
+          {!heading.isAccuracyLow && (
+            <SunCheckNotice sunCheck={sunCheck} timeZone={place.timeZone} />
+          )}
+        </View>
       </View>
     </ScrollView>
   );

@@ -50,7 +50,8 @@ export function DayOverview({ place }: { place: Place }) {
   );
   const cardCount = [methodOffer, declaration, hasCrescentCard].filter(Boolean).length;
   const { base, perCard } = STACKED_COUNTDOWN_MIN_HEIGHT;
-  const isCompact = useWindowDimensions().height < base + cardCount * perCard;
+  const windowHeight = useWindowDimensions().height;
+  const isCompact = methodOffer !== null || windowHeight < base + cardCount * perCard;
 
   // The Sun's path takes the height that is left once all six times are on screen.
   const [viewportHeight, handleViewportLayout] = useLayoutHeight();

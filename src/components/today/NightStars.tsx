@@ -4,6 +4,8 @@ import { interpolate } from 'react-native-reanimated';
 import { Path, Svg } from 'react-native-svg';
 
 import type { Observer } from '@/domain/astronomy/observer';
+import type { Point } from '@/domain/sky-map/plane';
+import { getDistance } from '@/domain/sky-map/plane';
 import { useDirection } from '@/hooks/useLanguage';
 import { useLayoutHeight } from '@/hooks/useLayoutHeight';
 import { useTheme } from '@/hooks/useTheme';
@@ -21,8 +23,19 @@ const MAX_COLORED_MAGNITUDE = 2.6;
 /** The share of the width, from the start edge, that the place, dates and countdown can cover. */
 const TEXT_WIDTH_FRACTION = 0.86;
 
+/** A label in the sky lies within this distance of its mark. */
+const LABEL_RADIUS = 44;
+
 /** Behind text, a brighter star would read as punctuation or as the dot of an Arabic letter. */
 const DIMMED_STAR = { radius: 0.6, opacity: 0.32 };
+
+/** `point` is in the coordinates of the Sun's path, so the header lies at negative `y`. */
+function isBehindText(point: Point, { width, marks }: SunPathGeometry, isRtl: boolean): boolean {
+  if (point.y < 0) return (isRtl ? width - point.x : point.x) < width * TEXT_WIDTH_FRACTION;
+  return [marks.dhuhr, marks.asr].some(
+    (mark) => point.y < mark.y && getDistance(point, mark) < LABEL_RADIUS,
+  );
+}
 
 interface NightStarsProps {
   observer: Observer;
@@ -52,9 +65,9 @@ export const NightStars = memo(function NightStars({
   let plainPath = '';
   let dimmedPath = '';
   for (const star of stars) {
-    const startDistance = isRtl ? width - star.x : star.x;
-    const isBehindText = star.y < height - horizonY && startDistance < width * TEXT_WIDTH_FRACTION;
-    if (isBehindText) dimmedPath += createCirclePath(star, DIMMED_STAR.radius);
+    const pathPoint = { x: star.x, y: star.y - height + horizonY };
+    if (isBehindText(pathPoint, geometry, isRtl))
+      dimmedPath += createCirclePath(star, DIMMED_STAR.radius);
     else if (star.magnitude <= MAX_COLORED_MAGNITUDE) coloredStars.push(star);
     else plainPath += createCirclePath(star, getStarRadius(star.magnitude));
   }

@@ -62,8 +62,8 @@ export const PrayerRow = memo(function PrayerRow({
           className={`absolute inset-0 rounded-control border bg-accent-subtle ${isRedMode ? 'border-accent-border' : 'border-accent-subtle'}`}
         />
       )}
-      <View accessible className="flex-1 flex-row items-center gap-2 py-1">
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+      <View accessible className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2 py-1">
+        <View className="shrink grow flex-row flex-wrap items-center gap-x-2">
           <AppText variant={isNext ? 'heading' : 'body'} {...textProps}>
             {prayer}
           </AppText>

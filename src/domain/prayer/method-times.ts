@@ -20,7 +20,7 @@ interface EveningTimes {
   isha: ResolvedTime;
 }
 
-const ASR_SHADOW_FACTORS: Record<AsrSchool, number> = { shafi: 1, hanafi: 2 };
+export const ASR_SHADOW_FACTORS: Record<AsrSchool, number> = { shafi: 1, hanafi: 2 };
 
 function roundToMinute(instantMs: number, adjustmentMinutes: number): number {
   return Math.round(instantMs / MS_PER_MINUTE + adjustmentMinutes) * MS_PER_MINUTE;
