@@ -6,6 +6,8 @@ it.each([
   ['case and accents', 'FÈS', 'fes'],
   ['dotted and dotless i', 'İzmir Diyarbakır', 'izmir diyarbakir'],
   ['apostrophes', 'Şan‘ā’', 'sana'],
+  ['geresh', 'ג׳דה', 'גדה'],
+  ['periods', 'St. Louis', 'st louis'],
   ['hyphens and spaces', ' Tel  Aviv–Yafo\u00a0', 'tel aviv yafo'],
   ['Arabic vowels, tatweel and teh marbuta', 'مَكّـَة', 'مكه'],
   ['hamza and alef maksura', 'أبو ظبى', 'ابو ظبي'],

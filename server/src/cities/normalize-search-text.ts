@@ -1,7 +1,7 @@
-/** Combining marks, format characters (joiners and direction marks), tatweel and apostrophes. */
-const IGNORED_CHARACTERS = /[\p{M}\p{Cf}\u0640'`‘’ʻʼʾʿ]/gu;
+/** Combining marks, joiners, direction marks, tatweel, geresh and apostrophes. */
+const IGNORED_CHARACTERS = /[\p{M}\p{Cf}\u0640\u05f3'`‘’ʻʼʾʿ]/gu;
 
-const SEPARATORS = /[\s\p{Cc}\p{Dash}]+/gu;
+const SEPARATORS = /[\s\p{Cc}\p{Dash}.]+/gu;
 
 /** Variants that NFKD keeps. It already reduces أ, إ, آ, ؤ and ئ to a base letter and a mark. */
 const BASE_LETTERS: Record<string, string> = {
