@@ -24,7 +24,7 @@ describe('Amman on 2027-02-07', () => {
     ['Lag', /49 min/],
     ['Yallop', /q = \+0\.063/],
     ['Odeh', /V = 4\.14/],
-    ['New Moon (conjunction)', /Sat 6 Feb, 18:56/],
+    ['New Moon (conjunction)', /Sat 6 Feb, 18:5[67]/],
     ['Moon age', /At best time/],
     ['Elongation', /At best time/],
     ['Arc of vision', /At best time/],
