@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import type { ScreenState } from '../support/screen-state';
 
 function scrollToHeading(key: string): ScreenState['prepareState'] {
@@ -8,7 +10,12 @@ function scrollToHeading(key: string): ScreenState['prepareState'] {
     });
 }
 
-export const screenStates: ScreenState[] = [
+/** The sections under the summary render after the first frame. */
+async function waitForSections(page: Page) {
+  await page.getByRole('heading').nth(1).waitFor();
+}
+
+const states: ScreenState[] = [
   { name: 'mansion-detail', path: '/mansions/3' },
   {
     name: 'mansion-detail-empty-field',
@@ -25,6 +32,11 @@ export const screenStates: ScreenState[] = [
     name: 'mansion-detail-story',
     path: '/mansions/4',
     prepareState: scrollToHeading('detail.story'),
+  },
+  {
+    name: 'mansion-detail-tradition',
+    path: '/mansions/4',
+    prepareState: scrollToHeading('mansionDetail.tradition.title'),
   },
   {
     name: 'mansion-detail-no-place',
@@ -59,3 +71,5 @@ export const screenStates: ScreenState[] = [
   { name: 'object-detail-constellation', path: '/objects/constellation-Ori' },
   { name: 'object-detail-no-place', path: '/objects/star-27989', scenario: { places: [] } },
 ];
+
+export const screenStates = states.map((state) => ({ prepareState: waitForSections, ...state }));

@@ -66,13 +66,13 @@ export function DetailHeading({
   return (
     <View>
       {isArabic && arabicTitle ? (
-        <View className="mb-1.5 flex-row flex-wrap-reverse items-center justify-between gap-x-4 gap-y-3">
+        <View className="-mb-1 flex-row flex-wrap-reverse items-center justify-between gap-x-4 gap-y-3">
           {arabicTitle}
           {chip}
         </View>
       ) : (
         // With reversed wrapping, `items-start` aligns to the bottom.
-        <View className="flex-row flex-wrap-reverse items-start gap-x-4">
+        <View className="flex-row flex-wrap-reverse items-start gap-x-4 gap-y-2">
           <View className="max-w-full items-start gap-2.5">
             {chip}
             <AppText role="heading" variant="title">

@@ -17,6 +17,26 @@ import { MetricRow } from '../MetricRow';
 
 const NO_VALUE = '—';
 
+/** A metric on one line, under a hairline. */
+function InlineMetric({ label, value, caption = '' }: Metric) {
+  return (
+    <View
+      accessible
+      className="flex-row flex-wrap items-baseline gap-x-2 border-t border-border pt-3"
+    >
+      <AppText variant="subhead" color="textTertiary" className="shrink grow">
+        {label}
+      </AppText>
+      <AppText weight="medium">{value}</AppText>
+      {caption.split('\n').map((line) => (
+        <AppText key={line} variant="caption" color="textSecondary">
+          {line}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
 interface PassMetricsProps {
   object: SkyObject;
   outlook: ViewingOutlook;
@@ -88,7 +108,7 @@ export function PassMetrics({
     <View className="mt-3 gap-3">
       <MetricRow metrics={metrics} />
       {bestDarkMoment && (
-        <MetricRow metrics={[createAltitudeMetric(t('tonight.bestDarkHour'), bestDarkMoment)]} />
+        <InlineMetric {...createAltitudeMetric(t('tonight.bestDarkHour'), bestDarkMoment)} />
       )}
       {hasNoMoonrise && (
         <AppText variant="subhead" color="textSecondary">

@@ -32,7 +32,9 @@ function StarRow({ star, onPress }: { star: ListedStar; onPress: () => void }) {
       onPress={onPress}
       className="min-h-12 flex-row items-center gap-2 py-2"
     >
-      <StarDot star={star} size={28} />
+      <View className="-m-2.5">
+        <StarDot star={star} size={46} />
+      </View>
       <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2.5">
         <AppText weight="medium" className="shrink">
           {isolateValue(name)}

@@ -24,7 +24,7 @@ export const MARKER_RADIUS = 4.5;
 
 /** From a line or the marker to the centre of a label above it, or to the edge of one beside it. */
 const LABEL_OFFSET = 12;
-const TICK_LABEL_OFFSET = 10;
+const AXIS_LABEL_OFFSET = 10;
 const AREA_PADDING = 6;
 
 function listMarkerPositions({ marker, horizonY }: AltitudePlot): LabelPosition[] {
@@ -70,10 +70,12 @@ export function layOutAltitudeLabels(plot: AltitudePlot, texts: AltitudeTexts): 
         ...listMarkerPositions(plot),
       ]),
       createTextLabel(texts.afterDark, STYLES.area, (size) => listDarkPositions(plot, size)),
-      createTextLabel(texts.horizon, STYLES.axis, () => [
-        { x: width, y: horizonLabelY, anchor: 'right' },
-        { x: 0, y: horizonLabelY, anchor: 'left' },
-      ]),
+      createTextLabel(texts.horizon, STYLES.axis, () =>
+        [horizonLabelY, horizonY + AXIS_LABEL_OFFSET].flatMap((y): LabelPosition[] => [
+          { x: width, y, anchor: 'right' },
+          { x: 0, y, anchor: 'left' },
+        ]),
+      ),
     ],
     {
       bounds,
@@ -84,7 +86,7 @@ export function layOutAltitudeLabels(plot: AltitudePlot, texts: AltitudeTexts): 
   );
   const tickLabels = plot.ticks.map(({ x, instantMs }) =>
     createTextLabel(texts.formatTick(instantMs), STYLES.axis, () => [
-      { x, y: height - TICK_LABEL_OFFSET, anchor: 'center' },
+      { x, y: height - AXIS_LABEL_OFFSET, anchor: 'center' },
     ]),
   );
   return [...curveLabels, ...layOutLabels(tickLabels, { bounds })];

@@ -23,8 +23,8 @@ interface AltitudePlotOptions {
 }
 
 const POINTS_PER_DEGREE = 0.92;
-const TOP_MARGIN = 24;
-const BOTTOM_MARGIN = 38;
+const TOP_MARGIN = 30;
+const BOTTOM_MARGIN = 40;
 /** Altitudes below the horizon are compressed into this height, without a kink at the horizon. */
 const MAX_DEPTH = 14;
 

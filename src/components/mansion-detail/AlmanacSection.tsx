@@ -74,7 +74,9 @@ export const AlmanacSection = memo(function AlmanacSection({
         settingDate={findMansionAlmanacPeriod(mansion.oppositeIndex, today).startDate}
         today={today}
       />
-      <AppText variant="story">{sentences.join(' ')}</AppText>
+      <AppText variant="story" className="mt-1.5">
+        {sentences.join(' ')}
+      </AppText>
       <AppText variant="caption" color="textTertiary" className="mt-2">
         {t('mansionDetail.almanac.source')}
       </AppText>

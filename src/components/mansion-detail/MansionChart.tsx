@@ -16,12 +16,12 @@ import { layOutMansionLabels } from './mansion-chart-labels';
 import { MarkerLayer } from './MarkerLayer';
 import { SectorLayer } from './SectorLayer';
 
-export const MANSION_SKY_HEIGHT = 284;
+const SKY_HEIGHT = 284;
 
 export function MansionChart({ mansion, nowMs }: { mansion: Mansion; nowMs: number }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const frame = useChartFrame(MANSION_SKY_HEIGHT);
+  const frame = useChartFrame(SKY_HEIGHT);
   const instantMs = toChartInstantMs(nowMs);
   const getName = (offset: number) =>
     loadMansionText(shiftMansionIndex(mansion.index, offset), language).name;
@@ -47,6 +47,7 @@ export function MansionChart({ mansion, nowMs }: { mansion: Mansion; nowMs: numb
       field={layout.field}
       bodies={bodies}
       labels={labels}
+      topFade="belowHeader"
       underlay={<SectorLayer layout={layout} />}
     >
       <MarkerLayer mansion={mansion} layout={layout} />

@@ -23,7 +23,7 @@ export function MansionSummary({ mansion, nowMs }: { mansion: Mansion; nowMs: nu
   const isCurrent = findCurrentMansionIndex('moon', nowMs) === index;
 
   return (
-    <View className="-mb-2">
+    <View className="-mb-2 mt-3">
       <DetailHeading
         name={name}
         nameArabic={nameVocalized}

@@ -6,7 +6,7 @@ import { shiftMansionIndex } from '@/domain/mansions/sectors';
 import type { Box, Point } from '@/domain/sky-map/plane';
 import type { ChartBody } from '@/domain/star-chart/chart-bodies';
 import type { LabelPosition } from '@/domain/star-chart/label-layout';
-import { layOutLabels, listPositionsAround } from '@/domain/star-chart/label-layout';
+import { getLabelBox, layOutLabels, listPositionsAround } from '@/domain/star-chart/label-layout';
 import type { MansionChartLayout } from '@/domain/star-chart/mansion-chart';
 import type { MansionInset } from '@/domain/star-chart/mansion-inset';
 import { listPolylineSegments } from '@/domain/star-chart/shapes';
@@ -42,27 +42,25 @@ const ECLIPTIC_SCALE_HEIGHT = 4;
 /** Above the scale, then below it. */
 const ECLIPTIC_LABEL_OFFSETS = [-17, 12];
 
-/** Names the mansion beyond `edge`, on two lines when one does not fit. */
+/** Names the mansion beyond `edge`. A name that does not fit there wraps, or else crosses the edge. */
 function createNeighborLabel(
   name: string,
   edge: readonly Point[],
-  anchor: 'left' | 'right',
+  side: 'left' | 'right',
   bounds: Box,
 ): TextLabel {
-  const positions = edge.map(({ x, y }) => ({
-    x: anchor === 'left' ? x + EDGE_GAP : x - EDGE_GAP,
-    y,
-    anchor,
-  }));
-  const availableWidth = Math.abs(
-    positions[0]!.x - (anchor === 'left' ? bounds.right : bounds.left),
+  const edgePositions = edge.map(({ x, y }): LabelPosition =>
+    side === 'left'
+      ? { x: x - EDGE_GAP, y, anchor: 'right' }
+      : { x: x + EDGE_GAP, y, anchor: 'left' },
   );
+  const marginPositions = edge.map(({ y }) => ({ x: bounds[side], y, anchor: side }));
+  const availableWidth = Math.abs(edgePositions[0]!.x - bounds[side]);
   const fitsOneLine = estimateTextSize(name, LABEL_STYLES.scale.variant).width < availableWidth;
-  return createTextLabel(
-    fitsOneLine ? name : name.replace(LINE_BREAK_PATTERN, (separator) => `${separator.trim()}\n`),
-    LABEL_STYLES.scale,
-    () => positions,
-  );
+  const text = fitsOneLine
+    ? name
+    : name.replace(LINE_BREAK_PATTERN, (separator) => `${separator.trim()}\n`);
+  return createTextLabel(text, LABEL_STYLES.scale, () => [...edgePositions, ...marginPositions]);
 }
 
 function createEclipticLabel(text: string, eclipticY: number, bounds: Box): TextLabel {
@@ -106,6 +104,7 @@ export function layOutMansionLabels(
   // The ring of the empty field is large enough to hold the Moon and its label.
   const discs = [...bodies, inset, isEmptyField ? null : ring].filter((disc) => disc !== null);
   const { bounds, obstacles, avoidedSegments } = createChartConstraints(field, figure, discs);
+  const eclipticBox = { ...bounds, top: ecliptic.y - ECLIPTIC_SCALE_HEIGHT, bottom: ecliptic.y };
   const getNeighborName = (offset: number) =>
     loadMansionText(shiftMansionIndex(mansion.index, offset), language).name;
   const necklaceLabel = createTextLabel(t('starChart.necklace'), LABEL_STYLES.figure, (size) =>
@@ -114,6 +113,14 @@ export function layOutMansionLabels(
       .reverse(),
   );
 
+  // These may cross lines, so that they stay at the top of the chart.
+  const neighborLabels = layOutLabels(
+    [
+      createNeighborLabel(getNeighborName(-1), sector.startEdge, 'right', bounds),
+      createNeighborLabel(getNeighborName(1), sector.endEdge, 'left', bounds),
+    ],
+    { bounds, obstacles: [...obstacles, eclipticBox] },
+  );
   const labels = layOutLabels(
     [
       ...(ring
@@ -121,18 +128,17 @@ export function layOutMansionLabels(
         : []),
       ...listBodyLabels(bodies, language),
       ...listFigureLabels(figure.stars, discs, language),
-      createNeighborLabel(getNeighborName(-1), sector.startEdge, 'left', bounds),
-      createNeighborLabel(getNeighborName(1), sector.endEdge, 'right', bounds),
       createEclipticLabel(t('starChart.ecliptic'), ecliptic.y, bounds),
       ...(isEmptyField ? [necklaceLabel] : []),
-      ...listFieldStarLabels(field, figure, discs, language),
+      ...listFieldStarLabels(field, isEmptyField ? contextFigure : figure, discs, language),
       ...listConstellationLabels(field.constellationLabels, language),
     ],
     {
       bounds,
       obstacles: [
         ...obstacles,
-        { ...bounds, top: ecliptic.y - ECLIPTIC_SCALE_HEIGHT, bottom: ecliptic.y },
+        eclipticBox,
+        ...neighborLabels.map(({ position, size }) => getLabelBox(position, size)),
       ],
       avoidedSegments: [
         ...avoidedSegments,
@@ -142,5 +148,5 @@ export function layOutMansionLabels(
       ],
     },
   );
-  return inset ? [...labels, createMagnificationLabel(inset, t)] : labels;
+  return [...neighborLabels, ...labels, ...(inset ? [createMagnificationLabel(inset, t)] : [])];
 }

@@ -83,6 +83,7 @@ export function ObjectChart({ object, instantMs }: { object: CatalogObject; inst
       field={field}
       bodies={bodies}
       labels={labels}
+      topFade="behindHeader"
     >
       <FigureLayer figure={figure} zoom={getChartZoom(field.projection)} />
       {reticle && <Reticle {...reticle} />}

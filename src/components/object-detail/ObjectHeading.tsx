@@ -48,8 +48,15 @@ export const ObjectHeading = memo(function ObjectHeading({ object }: { object: C
     isolateValue,
   } = useFormatter();
   const arabicName = getArabicName(object);
-  const translit = arabicName && language !== 'ar' ? isolateValue(arabicName.translit) : null;
+  const translit = language === 'ar' ? undefined : arabicName?.translit;
   const meaning = findNameMeaning(object, language);
+
+  function formatGloss(): string | null {
+    // The meaning of a proper name already spells it out.
+    if (!translit || meaning?.toLowerCase().startsWith(translit.toLowerCase())) return meaning;
+    const term = isolateValue(translit);
+    return meaning ? t('objectDetail.termWithMeaning', { term, meaning }) : term;
+  }
 
   return (
     <DetailHeading
@@ -57,11 +64,7 @@ export const ObjectHeading = memo(function ObjectHeading({ object }: { object: C
       nameArabic={arabicName?.nameArabic ?? null}
       arabicFontSize={ARABIC_FONT_SIZE}
       subtitle={describeType(object, language, t)}
-      gloss={
-        translit && meaning
-          ? t('objectDetail.termWithMeaning', { term: translit, meaning })
-          : (translit ?? meaning)
-      }
+      gloss={formatGloss()}
     />
   );
 });

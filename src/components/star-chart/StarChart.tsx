@@ -1,20 +1,40 @@
 import type { ReactNode } from 'react';
-import Svg from 'react-native-svg';
+import Svg, { ClipPath, Defs, Path } from 'react-native-svg';
 
+import type { Size } from '@/domain/sky-map/plane';
 import type { ChartBody } from '@/domain/star-chart/chart-bodies';
+import { getLabelBox } from '@/domain/star-chart/label-layout';
 import type { StarField } from '@/domain/star-chart/star-field';
+import { useSvgId } from '@/hooks/useSvgId';
 import { useTheme } from '@/hooks/useTheme';
 import { mixColors } from '@/theme/color-math';
 
 import { Drawing } from '../graphics/Drawing';
 import { DrawingLabels } from '../graphics/DrawingLabels';
+import { estimateTextSize } from '../graphics/estimate-text-size';
 import type { PositionedLabel } from '../graphics/text-label';
 import { BodyMark } from './BodyMark';
 import { StarFieldLayer } from './StarFieldLayer';
 import { VerticalGradient } from './VerticalGradient';
 
-const TOP_FADE = { aboveHeaderBottom: 14, belowHeaderBottom: 22 };
+/** Where the stars start and finish fading in, relative to the bottom of the header. */
+const TOP_FADES = {
+  belowHeader: { start: -14, end: 22 },
+  behindHeader: { start: -52, end: -8 },
+};
 const BOTTOM_FADE_HEIGHT = 64;
+
+/** The frame runs clockwise and each label anticlockwise, which makes a hole under either fill rule. */
+function createLabelClipPath({ width, height }: Size, labels: readonly PositionedLabel[]): string {
+  const holes = labels.map(({ text, style, position }) => {
+    const { left, top, right, bottom } = getLabelBox(
+      position,
+      estimateTextSize(text, style.variant),
+    );
+    return `M${left},${top}V${bottom}H${right}V${top}Z`;
+  });
+  return `M0,0H${width}V${height}H0Z${holes.join('')}`;
+}
 
 interface StarChartProps {
   /** The text equivalent for screen readers. */
@@ -22,6 +42,8 @@ interface StarChartProps {
   field: StarField;
   bodies: readonly ChartBody[];
   labels: readonly PositionedLabel[];
+  /** `belowHeader` keeps the stars away from a caption in the header. */
+  topFade: keyof typeof TOP_FADES;
   /** SVG elements behind the stars, which fade out with them at the top and the bottom. */
   underlay?: ReactNode;
   /** SVG elements in front of the stars and behind the bodies. */
@@ -34,10 +56,12 @@ export function StarChart({
   field,
   bodies,
   labels,
+  topFade,
   underlay,
   children,
 }: StarChartProps) {
   const { colors } = useTheme();
+  const clipId = useSvgId();
   const { width, height, headerBottom } = field.frame;
 
   return (
@@ -46,7 +70,7 @@ export function StarChart({
         <VerticalGradient
           size={field.frame}
           stops={[
-            { y: headerBottom - TOP_FADE.aboveHeaderBottom, color: colors.mapZenith, opacity: 1 },
+            { y: headerBottom + TOP_FADES[topFade].start, color: colors.mapZenith, opacity: 1 },
             {
               y: height - BOTTOM_FADE_HEIGHT,
               color: mixColors(colors.mapZenith, colors.mapHorizon, 0.42),
@@ -55,12 +79,17 @@ export function StarChart({
           ]}
         />
         {underlay}
-        <StarFieldLayer field={field} />
+        <Defs>
+          <ClipPath id={clipId}>
+            <Path d={createLabelClipPath(field.frame, labels)} />
+          </ClipPath>
+        </Defs>
+        <StarFieldLayer field={field} clipId={clipId} />
         <VerticalGradient
           size={field.frame}
           stops={[
-            { y: headerBottom - TOP_FADE.aboveHeaderBottom, color: colors.mapZenith, opacity: 1 },
-            { y: headerBottom + TOP_FADE.belowHeaderBottom, color: colors.mapZenith, opacity: 0 },
+            { y: headerBottom + TOP_FADES[topFade].start, color: colors.mapZenith, opacity: 1 },
+            { y: headerBottom + TOP_FADES[topFade].end, color: colors.mapZenith, opacity: 0 },
             { y: height - BOTTOM_FADE_HEIGHT, color: colors.surface, opacity: 0 },
             { y: height, color: colors.surface, opacity: 1 },
           ]}

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import type { StarField } from '@/domain/star-chart/star-field';
 import { useTheme } from '@/hooks/useTheme';
@@ -8,7 +8,13 @@ import { STAR_GLOW_MAGNITUDE } from '@/theme/star-style';
 import { StarMark } from '../graphics/StarMark';
 import { createFigureLinesPath, createStarPaths, getChartZoom } from './star-paths';
 
-export const StarFieldLayer = memo(function StarFieldLayer({ field }: { field: StarField }) {
+interface StarFieldLayerProps {
+  field: StarField;
+  /** The clip path that hides lines and faint stars under labels. */
+  clipId: string;
+}
+
+export const StarFieldLayer = memo(function StarFieldLayer({ field, clipId }: StarFieldLayerProps) {
   const { adaptColor, colors } = useTheme();
   const zoom = getChartZoom(field.projection);
   const brightStars = field.stars.filter((star) => star.magnitude < STAR_GLOW_MAGNITUDE);
@@ -16,15 +22,17 @@ export const StarFieldLayer = memo(function StarFieldLayer({ field }: { field: S
 
   return (
     <>
-      <Path
-        d={createFigureLinesPath(field.lines, zoom)}
-        stroke={colors.mapLine}
-        strokeOpacity={0.55}
-        strokeWidth={0.7}
-      />
-      {createStarPaths(faintStars, zoom).map(({ color, opacity, path }, index) => (
-        <Path key={index} d={path} fill={adaptColor(color)} fillOpacity={opacity} />
-      ))}
+      <G clipPath={`url(#${clipId})`}>
+        <Path
+          d={createFigureLinesPath(field.lines, zoom)}
+          stroke={colors.mapLine}
+          strokeOpacity={0.55}
+          strokeWidth={0.7}
+        />
+        {createStarPaths(faintStars, zoom).map(({ color, opacity, path }, index) => (
+          <Path key={index} d={path} fill={adaptColor(color)} fillOpacity={opacity} />
+        ))}
+      </G>
       {brightStars.map((star) => (
         <StarMark key={star.hip} x={star.x} y={star.y} star={star} zoom={zoom} />
       ))}

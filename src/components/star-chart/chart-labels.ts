@@ -1,5 +1,6 @@
 import { getStarByHip } from '@/domain/catalog/stars';
 import type { Language } from '@/domain/language';
+import { getScript } from '@/domain/language';
 import { getDistance } from '@/domain/sky-map/plane';
 import type { ChartBody } from '@/domain/star-chart/chart-bodies';
 import type { LabelConstraints } from '@/domain/star-chart/label-layout';
@@ -24,7 +25,8 @@ export const LABEL_STYLES = {
 const MARGINS = { side: 8, top: 4, bottom: 20 };
 const STAR_CLEARANCE = 4;
 const MAX_PROMINENT_MAGNITUDE = 3.6;
-const MAX_STAR_LABEL_COUNT = 4;
+const MAX_AVOIDED_MAGNITUDE = 4.6;
+const MAX_STAR_NAME_COUNT = 4;
 
 export function createDiscLabel(text: string, style: LabelStyle, disc: Disc): TextLabel {
   return createTextLabel(text, style, (size) => listPositionsAround(disc, size));
@@ -51,14 +53,21 @@ export function listBodyLabels(bodies: readonly ChartBody[], language: Language)
     .reverse();
 }
 
-/** Labels the stars of the chart's subject. One that has no name in `language` gets its letter. */
+/** International names are used only in the languages that share their script. */
+function findStarName(hip: number, language: Language): string | null {
+  const internationalName = getScript(language) === 'latin' ? getStarByHip(hip).properName : null;
+  return loadStarText(hip, language)?.name ?? internationalName;
+}
+
+/** Names the brightest stars of the chart's subject, and gives the others their letters. */
 export function listFigureLabels(
   stars: readonly ChartStar[],
   discs: readonly Disc[],
   language: Language,
 ): TextLabel[] {
-  return excludeCoveredStars(stars, discs).flatMap((star) => {
-    const text = loadStarText(star.hip, language)?.name ?? getStarByHip(star.hip).designation;
+  return excludeCoveredStars(stars, discs).flatMap((star, rank) => {
+    const name = rank < MAX_STAR_NAME_COUNT ? findStarName(star.hip, language) : null;
+    const text = name ?? getStarByHip(star.hip).designation;
     return text === null ? [] : createDiscLabel(text, LABEL_STYLES.subject, getStarDisc(star));
   });
 }
@@ -83,7 +92,7 @@ export function listFieldStarLabels(
       const text = loadStarText(star.hip, language);
       return text ? createDiscLabel(text.name, LABEL_STYLES.star, getStarDisc(star)) : [];
     })
-    .slice(0, MAX_STAR_LABEL_COUNT);
+    .slice(0, MAX_STAR_NAME_COUNT);
 }
 
 export function listConstellationLabels(
@@ -99,17 +108,16 @@ export function listConstellationLabels(
   );
 }
 
-/** Keeps labels below the header and off `discs` and prominent stars, and if possible off lines. */
+/** Keeps labels below the header, off `discs` and bright stars, and if possible off the rest. */
 export function createChartConstraints(
   field: StarField,
   figure: StarFigure,
   discs: readonly Disc[],
 ): Required<LabelConstraints> {
   const { width, height, headerBottom } = field.frame;
-  const stars = [
-    ...figure.stars,
-    ...field.stars.filter((star) => star.magnitude <= MAX_PROMINENT_MAGNITUDE),
-  ];
+  const listStarsTo = (magnitude: number) =>
+    field.stars.filter((star) => star.magnitude <= magnitude);
+  const stars = [...figure.stars, ...listStarsTo(MAX_PROMINENT_MAGNITUDE)];
   return {
     bounds: {
       left: MARGINS.side,
@@ -118,6 +126,10 @@ export function createChartConstraints(
       bottom: height - MARGINS.bottom,
     },
     obstacles: [...discs, ...stars.map(getStarDisc)].map(getDiscBox),
-    avoidedSegments: [...figure.lines, ...field.lines],
+    avoidedSegments: [
+      ...figure.lines,
+      ...field.lines,
+      ...listStarsTo(MAX_AVOIDED_MAGNITUDE).map((star) => ({ start: star, end: star })),
+    ],
   };
 }

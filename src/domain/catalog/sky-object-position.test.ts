@@ -1,4 +1,6 @@
-import { Body } from 'astronomy-engine';
+import { Body, GeoVector } from 'astronomy-engine';
+
+import { computeSeparationDeg } from '@/domain/astronomy/vector';
 
 import {
   computeReferencePosition,
@@ -7,7 +9,11 @@ import {
 } from '../../../tests/reference-sky';
 import { loadNamedStars } from './load-named-stars';
 import { parseSkyObjectId } from './sky-object';
-import { calculateObjectPosition, createIsUpPredicate } from './sky-object-position';
+import {
+  calculateDirectionJ2000,
+  calculateObjectPosition,
+  createIsUpPredicate,
+} from './sky-object-position';
 import { getStarByHip } from './stars';
 
 const INSTANT_MS = Date.parse('2027-01-18T19:30+03:00');
@@ -47,4 +53,20 @@ describe('createIsUpPredicate', () => {
     );
     expect(hips.filter((hip) => isUp({ kind: 'star', hip }))).toEqual(expectedHips);
   });
+});
+
+describe('calculateDirectionJ2000', () => {
+  it.each([
+    ['moon', Body.Moon],
+    ['mars', Body.Mars],
+  ])(
+    'agrees with astronomy-engine for %s, despite 70 years of precession',
+    (body, referenceBody) => {
+      const date = new Date('1930-06-01T00:00Z');
+      const direction = calculateDirectionJ2000(body, date.getTime());
+      expect(computeSeparationDeg(direction, GeoVector(referenceBody, date, true))).toBeLessThan(
+        0.01,
+      );
+    },
+  );
 });

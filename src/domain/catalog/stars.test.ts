@@ -9,6 +9,7 @@ import {
   getStarColorClass,
   getStarDistanceLightYears,
   getStarIndex,
+  listConstellationStars,
 } from './stars';
 
 describe('loadStarCatalog', () => {
@@ -123,5 +124,17 @@ describe('formatStarDesignation', () => {
     expect(
       designations.filter((text) => !/^(HIP \d+|(\d+|\p{L}\p{No}?) [A-Z][\p{L} ]+)$/u.test(text)),
     ).toEqual([]);
+  });
+});
+
+describe('listConstellationStars', () => {
+  const listNames = (id) => listConstellationStars(id).map((star) => star.properName);
+
+  it('starts with the brightest', () => {
+    expect(listNames('Ori').slice(0, 3)).toEqual(['Rigel', 'Betelgeuse', 'Bellatrix']);
+  });
+
+  it('leaves out a star that the figure borrows from a neighbour', () => {
+    expect(listNames('Peg')).not.toContain('Alpheratz');
   });
 });

@@ -60,10 +60,11 @@ export function layOutMansionInset(
       y: disc.y + (projection.origin.y - center.y) * magnification,
     },
   };
-  const stars = [...mansion.stars, ...mansion.contextStars];
-  return {
-    ...disc,
-    magnification,
-    figure: projectMansionFigure(magnifiedProjection, stars, mansion.lines),
-  };
+  const { stars, lines } = projectMansionFigure(
+    magnifiedProjection,
+    [...mansion.stars, ...mansion.contextStars],
+    mansion.lines,
+  );
+  const visibleStars = stars.filter((star) => getDistance(star, disc) < disc.radius);
+  return { ...disc, magnification, figure: { stars: visibleStars, lines } };
 }

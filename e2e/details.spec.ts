@@ -1,0 +1,31 @@
+import { expect, openApp, restartApp, test } from './support/app';
+
+test('a star opens from its mansion, and Back returns to the mansion', async ({ page }) => {
+  await openApp(page, '/mansions/3');
+
+  await page.getByRole('button', { name: /^Next/ }).click();
+  await page.getByRole('button', { name: /^Aldebaran, magnitude/ }).click();
+  await expect(page.getByText('Orange-red star in Taurus')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('heading', { name: 'al-Dabarān' })).toBeVisible();
+});
+
+test('Next opens the following mansion at its chart', async ({ page }) => {
+  await openApp(page, '/mansions/3');
+
+  await page.getByRole('button', { name: /^Next/ }).click();
+
+  await expect(page.getByRole('img', { name: /^Star chart of al-Dabarān/ })).toBeInViewport({
+    ratio: 1,
+  });
+});
+
+test('the star button of a mansion keeps its state after a restart', async ({ page }) => {
+  await openApp(page, '/mansions/3');
+
+  await page.getByRole('button', { name: 'Add to Favorites' }).click();
+  await restartApp(page);
+
+  await expect(page.getByRole('button', { name: 'Remove from Favorites' })).toBeVisible();
+});
