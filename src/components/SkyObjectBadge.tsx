@@ -22,7 +22,7 @@ import { SunMark } from './graphics/SunMark';
 
 const BADGE_RADIUS = 22;
 const BODY_RADIUS = 11;
-const FIGURE_FRAME = { radiusX: 15, radiusY: 15 };
+const FIGURE_FRAME = { radiusX: 14, radiusY: 14 };
 
 function StarFigure({ asterism }: { asterism: Asterism }) {
   const { colors } = useTheme();

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useLanguage } from '@/hooks/useLanguage';
 
@@ -9,6 +9,9 @@ import { HeritageText } from './HeritageText';
 
 const ARABIC_FONT_SIZE = { min: 17, max: 24 };
 const FULL_SIZE_CHARACTER_COUNT = 11;
+
+/** The window width, at the default text size, that two columns of names need. */
+const MIN_TWO_COLUMN_WIDTH = 290;
 
 function fitArabicFontSize(name: string): number {
   const { min, max } = ARABIC_FONT_SIZE;
@@ -50,15 +53,18 @@ export function SkyObjectNames({
   children,
 }: SkyObjectNamesProps) {
   const isArabic = useLanguage() === 'ar';
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width < MIN_TWO_COLUMN_WIDTH * fontScale;
+  const align = isStacked ? 'start' : 'end';
 
   return (
-    <View className="flex-1 flex-row items-center gap-2">
-      <View className="flex-1">
+    <View className={isStacked ? 'flex-1' : 'flex-1 flex-row items-center gap-2'}>
+      <View className={isStacked ? 'w-full' : 'flex-1'}>
         <View className="flex-row items-center gap-1.5">
           {isArabic && nameArabic !== null ? (
             <RowArabicName name={name} />
           ) : (
-            <AppText weight="medium" className="shrink">
+            <AppText weight="medium" className="min-w-0 shrink">
               {name}
             </AppText>
           )}
@@ -66,10 +72,10 @@ export function SkyObjectNames({
         </View>
         {children}
       </View>
-      <View className="max-w-[46%] items-end">
-        {!isArabic && nameArabic !== null && <RowArabicName name={nameArabic} align="end" />}
+      <View className={isStacked ? 'items-start' : 'max-w-[50%] items-end'}>
+        {!isArabic && nameArabic !== null && <RowArabicName name={nameArabic} align={align} />}
         {captions.map((caption) => (
-          <AppText key={caption} variant="caption" color="textTertiary" align="end">
+          <AppText key={caption} variant="caption" color="textTertiary" align={align}>
             {caption}
           </AppText>
         ))}

@@ -6,8 +6,13 @@ import { waitForWrites } from '@/stores/persistence/validating-storage';
 
 import { renderApp } from '../../tests/render-app';
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const listTexts = (pattern) => screen.getAllByText(pattern).map((text) => text.props.children);
+
+/** Also waits for the write to storage that the press may start. */
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await act(waitForWrites);
+}
 
 describe('Favorites', () => {
   it.each([
@@ -20,7 +25,7 @@ describe('Favorites', () => {
   ])('opens %s from its row', async (objectId, rowText, expectedPath) => {
     await renderApp('/favorites', { favorites: [objectId] });
 
-    pressButton(rowText);
+    await pressButton(rowText);
 
     expect(screen).toHavePathname(expectedPath);
   });
@@ -54,16 +59,16 @@ describe('Favorites', () => {
   it('shows the empty state once the last favourite is removed', async () => {
     await renderApp('/favorites', { favorites: ['star-21421'] });
 
-    pressButton('Remove Aldebaran from Favorites');
+    await pressButton('Remove Aldebaran from Favorites');
 
     expect(screen.getByRole('heading', { name: 'No favorites yet' })).toBeVisible();
   });
 
   it('undoes a removal', async () => {
     await renderApp('/favorites', { favorites: ['star-21421'] });
-    pressButton('Remove Aldebaran from Favorites');
+    await pressButton('Remove Aldebaran from Favorites');
 
-    pressButton('Undo');
+    await pressButton('Undo');
 
     expect(screen.getByText('Aldebaran')).toBeVisible();
   });

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { FavoriteEntry } from '@/hooks/useFavoriteSections';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useOpenSkyObject } from '@/hooks/useOpenSkyObject';
 import { getSkyObjectName } from '@/i18n/sky-object-name';
 
-import { AppText } from '../AppText';
 import { RoundButton } from '../RoundButton';
+import { PositionText } from '../sky-map/PositionText';
 import { SkyObjectRow } from '../SkyObjectRow';
 
 interface FavoriteRowProps {
@@ -17,9 +17,9 @@ interface FavoriteRowProps {
 
 export function FavoriteRow({ entry: { object, position }, onRemove }: FavoriteRowProps) {
   const { t } = useTranslation();
-  const { locale, formatCompassPoint, formatDegrees } = useFormatter();
+  const language = useLanguage();
   const openSkyObject = useOpenSkyObject();
-  const name = getSkyObjectName(object, locale.language);
+  const name = getSkyObjectName(object, language);
 
   return (
     <SkyObjectRow
@@ -37,14 +37,7 @@ export function FavoriteRow({ entry: { object, position }, onRemove }: FavoriteR
         </View>
       }
     >
-      {position && (
-        <AppText variant="subhead" color="textSecondary">
-          {t('favorites.position', {
-            altitude: formatDegrees(position.altitudeDeg),
-            direction: formatCompassPoint(position.azimuthDeg, 'short'),
-          })}
-        </AppText>
-      )}
+      {position && <PositionText position={position} />}
     </SkyObjectRow>
   );
 }

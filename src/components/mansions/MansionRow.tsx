@@ -54,7 +54,7 @@ export const MansionRow = memo(function MansionRow({
         variant="subhead"
         weight={isCurrent ? 'semibold' : 'regular'}
         color={isCurrent ? 'accent' : 'textTertiary'}
-        className="me-1 min-w-[18px]"
+        className="me-1.5 min-w-[18px]"
       >
         {formatNumber(index)}
       </AppText>

@@ -1,6 +1,6 @@
 import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, ScrollView } from 'react-native';
 
 import type { NamedStar } from '@/domain/catalog/load-named-stars';
 import type { StarFilter } from '@/hooks/useStarNames';
@@ -40,10 +40,14 @@ export function StarNames() {
         onChangeText={setQuery}
         className="mx-5 mt-4"
       />
-      <View
+      <ScrollView
+        horizontal
         role="radiogroup"
         aria-label={t('starNames.filterLabel')}
-        className="mt-2 flex-row flex-wrap gap-x-2 px-5"
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        className="mt-2 shrink-0 grow-0"
+        contentContainerClassName="grow gap-2 px-5"
       >
         {FILTERS.map(({ value, labelKey }) => (
           <FilterChip
@@ -53,7 +57,7 @@ export function StarNames() {
             onPress={() => setFilter(value)}
           />
         ))}
-      </View>
+      </ScrollView>
       {emptyReason ? (
         <StarNamesEmptyState
           reason={emptyReason}
