@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -24,6 +24,13 @@ export function Places() {
   const activatePlace = usePlacesStore((store) => store.activatePlace);
   const [expandedId, setExpandedId] = useState<string | null>(null);
   const [placeToDelete, setPlaceToDelete] = useState<Place | null>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  const shownPlaceCount = useRef(places.length);
+
+  function scrollToAddedPlace() {
+    if (places.length > shownPlaceCount.current) scrollRef.current?.scrollToEnd();
+    shownPlaceCount.current = places.length;
+  }
 
   function editPlace({ id }: Place) {
     setExpandedId(null);
@@ -40,7 +47,12 @@ export function Places() {
           message={t('places.emptyMessage')}
         />
       ) : (
-        <ScrollView showsVerticalScrollIndicator={false} contentContainerClassName="py-2.5">
+        <ScrollView
+          ref={scrollRef}
+          onContentSizeChange={scrollToAddedPlace}
+          showsVerticalScrollIndicator={false}
+          contentContainerClassName="py-2.5"
+        >
           {places.map((place, index) => (
             <PlaceRow
               key={place.id}

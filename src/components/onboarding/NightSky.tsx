@@ -4,10 +4,18 @@ import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { Glow } from '@/components/graphics/Glow';
 import { StarMark } from '@/components/graphics/StarMark';
+import { createStarPaths } from '@/components/star-chart/star-paths';
+import { fitProjection, projectDirection } from '@/domain/star-chart/projection';
+import { createStarField, toDirection } from '@/domain/star-chart/star-field';
 import { useSvgId } from '@/hooks/useSvgId';
 import { useTheme } from '@/hooks/useTheme';
+import { STAR_GLOW_MAGNITUDE } from '@/theme/star-style';
 
-import { createStarField, projectToStarField, STAR_FIELD_SIZE } from './star-field';
+const SIZE = 390;
+const POINTS_PER_DEGREE = 3.2;
+const STAR_ZOOM = 0.35;
+/** Between the Pleiades and Aries, which puts Orion and the Milky Way beside the emblem. */
+const CENTER = { rightAscensionDeg: 46, declinationDeg: 27 };
 
 /** The galactic equator from Cassiopeia to Monoceros, every 15° of galactic longitude. */
 const MILKY_WAY_POSITIONS = [
@@ -21,10 +29,30 @@ const MILKY_WAY_POSITIONS = [
   { rightAscensionDeg: 102, declinationDeg: 3 },
 ];
 
+function projectSky() {
+  const centerAxis = toDirection(CENTER);
+  const projection = fitProjection({
+    centerAxis,
+    pole: { x: 0, y: 0, z: 1 },
+    directions: [centerAxis],
+    box: { left: 0, top: 0, right: SIZE, bottom: SIZE },
+    maxPointsPerDegree: POINTS_PER_DEGREE,
+  });
+  const { stars } = createStarField(projection, { width: SIZE, height: SIZE, headerBottom: 0 });
+  const faintStars = stars.filter((star) => star.magnitude >= STAR_GLOW_MAGNITUDE);
+  return {
+    brightStars: stars.filter((star) => star.magnitude < STAR_GLOW_MAGNITUDE),
+    faintStarPaths: createStarPaths(faintStars, STAR_ZOOM),
+    milkyWayPoints: MILKY_WAY_POSITIONS.map((position) =>
+      projectDirection(projection, toDirection(position)),
+    ),
+  };
+}
+
 /** Fills its parent with the real winter sky, fading into the screen at the bottom. */
 export const NightSky = memo(function NightSky() {
   const { colors, isRedMode } = useTheme();
-  const { brightStars, faintStarsPath } = useMemo(() => createStarField(), []);
+  const { brightStars, faintStarPaths, milkyWayPoints } = useMemo(() => projectSky(), []);
   const skyId = useSvgId();
   const fadeId = useSvgId();
 
@@ -33,7 +61,7 @@ export const NightSky = memo(function NightSky() {
       <Svg
         width="100%"
         height="100%"
-        viewBox={`0 0 ${STAR_FIELD_SIZE} ${STAR_FIELD_SIZE}`}
+        viewBox={`0 0 ${SIZE} ${SIZE}`}
         preserveAspectRatio="xMidYMax slice"
       >
         <Defs>
@@ -47,22 +75,18 @@ export const NightSky = memo(function NightSky() {
             <Stop offset={0.99} stopColor={colors.surface} />
           </LinearGradient>
         </Defs>
-        <Rect width={STAR_FIELD_SIZE} height={STAR_FIELD_SIZE - 2} fill={`url(#${skyId})`} />
+        <Rect width={SIZE} height={SIZE - 2} fill={`url(#${skyId})`} />
         {!isRedMode &&
-          MILKY_WAY_POSITIONS.map((position) => (
-            <Glow
-              key={position.rightAscensionDeg}
-              {...projectToStarField(position)}
-              radius={95}
-              color={colors.mapLine}
-              opacity={0.11}
-            />
+          milkyWayPoints.map((point) => (
+            <Glow key={point.x} {...point} radius={95} color={colors.mapLine} opacity={0.11} />
           ))}
-        <Path d={faintStarsPath} fill={colors.mapStarLabel} fillOpacity={0.55} />
-        {brightStars.map((mark) => (
-          <StarMark key={mark.star.hip} {...mark} zoom={0.45} />
+        {faintStarPaths.map(({ path, color, opacity }) => (
+          <Path key={`${color} ${opacity}`} d={path} fill={color} fillOpacity={opacity} />
         ))}
-        <Rect width={STAR_FIELD_SIZE} height={STAR_FIELD_SIZE} fill={`url(#${fadeId})`} />
+        {brightStars.map((star) => (
+          <StarMark key={star.hip} x={star.x} y={star.y} star={star} zoom={STAR_ZOOM} />
+        ))}
+        <Rect width={SIZE} height={SIZE} fill={`url(#${fadeId})`} />
       </Svg>
     </View>
   );

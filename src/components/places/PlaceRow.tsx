@@ -50,9 +50,9 @@ export function PlaceRow({
           <SkyThumbnail instantMs={nowMs} {...toObserver(place)} />
           {/* The time wraps below the name where the two do not fit side by side. */}
           <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-            <View className="shrink grow basis-36">
+            <View className="max-w-full grow">
               <View className="flex-row flex-wrap items-center gap-x-2.5">
-                <AppText variant="heading" weight="medium" className="shrink">
+                <AppText variant="heading" weight="medium" className="max-w-full">
                   {place.name}
                 </AppText>
                 {place.isActive && (
