@@ -21,19 +21,18 @@ declare global {
 
 const SESSION_KEY = 'scenario';
 
-/** Moves the scenario parameters out of the URL, so that a reload restarts the app with its data. */
-function takeScenarioParameters(): URLSearchParams {
-  const url = new URL(location.href);
-  const entries = [...url.searchParams].filter(([name]) => SCENARIO_PARAMETER_NAMES.includes(name));
-  for (const [name] of entries) url.searchParams.delete(name);
-  history.replaceState(null, '', url);
-  return new URLSearchParams(entries);
+/** A reload restarts the app with what it stored, so only a newly opened URL starts a scenario. */
+function hasNewScenario(): boolean {
+  const [navigation] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
+  const parameters = new URLSearchParams(location.search);
+  return (
+    navigation?.type !== 'reload' && SCENARIO_PARAMETER_NAMES.some((name) => parameters.has(name))
+  );
 }
 
 export async function createPreviewServices(apiUrl: string): Promise<Services> {
-  const newParameters = takeScenarioParameters();
-  const isNewScenario = newParameters.size > 0;
-  if (isNewScenario) sessionStorage.setItem(SESSION_KEY, newParameters.toString());
+  const isNewScenario = hasNewScenario();
+  if (isNewScenario) sessionStorage.setItem(SESSION_KEY, location.search);
 
   const parameters = new URLSearchParams(sessionStorage.getItem(SESSION_KEY) ?? '');
   const scenario = parseScenario({ apiUrl, ...Object.fromEntries(parameters) });
