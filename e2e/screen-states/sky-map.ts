@@ -42,7 +42,7 @@ export const screenStates: ScreenState[] = [
     },
   },
   { name: 'sky-map-mansion', path, prepareState: createSelection('thurayya') },
-  { name: 'sky-map-time-moved', path, prepareState: createSelection('sad al-dhabih') },
+  { name: 'sky-map-time-moved', path, prepareState: createSelection('al-awwa') },
   { name: 'sky-map-constellation', path, prepareState: createSelection('leo') },
   { name: 'sky-map-never-rises', path, prepareState: createSelection('octans') },
   {

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { PNG } from 'pngjs';
 
 import type { Translate } from './strings';
@@ -67,4 +68,23 @@ export async function pinchMap(page: Page, focus, { scale = 1, rotationDeg = 0 }
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+/** Returns whether `point` has the blue of the sky rather than the black around the disc. */
+export async function hasSkyAt(page: Page, point) {
+  const { data } = PNG.sync.read(
+    await page.screenshot({ clip: { ...point, width: 2, height: 2 } }),
+  );
+  return data[2] > 18;
+}
+
+/** Waits until two consecutive screenshots are equal. */
+export async function waitForStillMap(page: Page) {
+  await expect
+    .poll(async () => {
+      const screenshot = await page.screenshot();
+      await page.waitForTimeout(300);
+      return screenshot.equals(await page.screenshot());
+    })
+    .toBe(true);
 }

@@ -16,7 +16,7 @@ export function NoPlaceWarning() {
 
   return (
     <Touchable
-      onPress={() => router.navigate('/places')}
+      onPress={() => router.navigate({ pathname: '/places/new', params: { focus: 'search' } })}
       className="min-h-11 flex-row items-center gap-2.5 rounded-panel border border-warning bg-panel px-3.5 py-1"
     >
       <Icon name="map-marker-alert-outline" size={20} color="warning" />

@@ -36,7 +36,8 @@ export function SkyCanvas({ camera, viewport, controlsBox }: SkyCanvasProps) {
   const { scene, style } = useSkyScene();
   const obstacles = useMemo(() => (controlsBox ? [controlsBox] : []), [controlsBox]);
   const { picture, getLabelTargets } = useSkyPicture({ scene, style, obstacles }, camera.view);
-  const gesture = useMapGestures({ ...camera, frame: scene, getLabelTargets });
+  const headerHeight = viewport?.top ?? 0;
+  const gesture = useMapGestures({ ...camera, frame: scene, headerHeight, getLabelTargets });
   useSelectionTracking(scene.highlight, viewport, camera);
 
   return (

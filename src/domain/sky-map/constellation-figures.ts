@@ -5,7 +5,7 @@ import { loadConstellations } from '@/domain/catalog/load-constellations';
 import { loadStarCatalog } from '@/domain/catalog/load-star-catalog';
 
 import type { PackedPoints } from './projection';
-import { packVectors, projectVectors } from './projection';
+import { packVectors, projectFigure } from './projection';
 
 /** Line segments of the best-known constellations, and of the others. */
 export interface ConstellationLines {
@@ -46,12 +46,12 @@ function getVectors() {
 export function projectConstellationLines(horizonMatrix: Matrix3): ConstellationLines {
   const { major, minor } = getVectors();
   return {
-    major: projectVectors(major, horizonMatrix),
-    minor: projectVectors(minor, horizonMatrix),
+    major: projectFigure(major, horizonMatrix),
+    minor: projectFigure(minor, horizonMatrix),
   };
 }
 
 /** Projects the centre of each figure, in the order of `loadConstellations`. */
 export function projectConstellationCenters(horizonMatrix: Matrix3): PackedPoints {
-  return projectVectors(getVectors().centers, horizonMatrix);
+  return projectFigure(getVectors().centers, horizonMatrix);
 }

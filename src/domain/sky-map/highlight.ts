@@ -13,7 +13,13 @@ import { projectSector } from './mansion-band';
 import type { Point } from './plane';
 import { getDistance } from './plane';
 import type { PackedPoints } from './projection';
-import { isAboveHorizon, listPoints, projectDirection, projectVectors } from './projection';
+import {
+  isAboveHorizon,
+  listPoints,
+  projectDirection,
+  projectFigure,
+  projectVectors,
+} from './projection';
 import type { SkyFrame } from './sky-frame';
 import { getBody } from './sky-frame';
 
@@ -71,7 +77,7 @@ export function computeHighlight(object: SkyObject, frame: SkyFrame): Highlight 
     position: toHorizontalCoordinates(direction),
     reticle: hasReticle ? { center, radius } : null,
     stars,
-    lines: projectVectors(packStarVectors(listLineStarIndices(object)), horizonMatrix),
+    lines: projectFigure(packStarVectors(listLineStarIndices(object)), horizonMatrix),
     sector: mansion && projectSector(mansion.index, horizonMatrix),
   };
 }

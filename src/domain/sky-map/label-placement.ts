@@ -11,7 +11,7 @@ export interface LabelCandidate {
   gap: number;
   /** From `anchorPoint` to the positions to try, best first, in gaps. Zero centres the label. */
   directions: readonly Point[];
-  /** Whether the label is dropped, rather than placed against the mark of another object. */
+  /** Whether the label is dropped, rather than placed on the mark of another object. */
   isOptional: boolean;
 }
 
@@ -33,22 +33,29 @@ export interface PlacementConstraints {
 
 const DIAGONAL = Math.SQRT1_2;
 
-export const SIDE_DIRECTIONS: readonly Point[] = [
+/** A name that ends closer than this to another star could be read as that star's. */
+const END_CLEARANCE = 8;
+
+const AXIS_DIRECTIONS: readonly Point[] = [
   { x: 1, y: 0 },
   { x: -1, y: 0 },
   { x: 0, y: 1 },
   { x: 0, y: -1 },
+];
+
+export const SIDE_DIRECTIONS: readonly Point[] = [
+  ...AXIS_DIRECTIONS,
   { x: DIAGONAL, y: -DIAGONAL },
   { x: DIAGONAL, y: DIAGONAL },
   { x: -DIAGONAL, y: -DIAGONAL },
   { x: -DIAGONAL, y: DIAGONAL },
 ];
 
-/** For an extended figure: on its centre, beside that, and then four gaps away. */
+/** For an extended figure: on its centre, beside that, and then three gaps away. */
 export const FIGURE_DIRECTIONS: readonly Point[] = [
   { x: 0, y: 0 },
   ...SIDE_DIRECTIONS,
-  ...SIDE_DIRECTIONS.map(({ x, y }) => ({ x: 4 * x, y: 4 * y })),
+  ...AXIS_DIRECTIONS.map(({ x, y }) => ({ x: 3 * x, y: 3 * y })),
 ];
 
 /** Moves the point of contact from the middle of a side to a corner as the direction tilts. */
@@ -64,6 +71,18 @@ function createLabelBox({ anchorPoint, gap, size }: LabelCandidate, direction: P
     y: anchorPoint.y + direction.y * gap + (getAlignment(direction.y) * size.height) / 2,
   };
   return createBox(center, size.width, size.height);
+}
+
+/** Extends the ends of a label that are not beside its own object. */
+function extendFreeEnds({ left, top, right, bottom }: Box, direction: Point): Box {
+  'worklet';
+  const isDiagonal = direction.x !== 0 && direction.y !== 0;
+  return {
+    left: direction.x < 0 || isDiagonal ? left - END_CLEARANCE : left,
+    top,
+    right: direction.x > 0 || isDiagonal ? right + END_CLEARANCE : right,
+    bottom,
+  };
 }
 
 function overlapsAny({ left, top, right, bottom }: Box, boxes: readonly Box[]): boolean {
@@ -98,16 +117,20 @@ function findPlacement(
   const { labelIndex, directions } = candidate;
   const previousLabel = previousLabels.find((label) => label.labelIndex === labelIndex);
   const firstIndex = previousLabel?.directionIndex ?? 0;
-  let fallback: PlacedLabel | null = null;
+  let nearMark: PlacedLabel | null = null;
+  let onMark: PlacedLabel | null = null;
 
   for (let attempt = 0; attempt < directions.length; attempt++) {
     const directionIndex = (firstIndex + attempt) % directions.length;
-    const box = createLabelBox(candidate, directions[directionIndex]!);
-    if (overlapsAny(box, occupiedBoxes) || !isOnVisibleSky(box, view)) continue;
-    if (!overlapsAny(box, marks)) return { labelIndex, directionIndex, box };
-    fallback = fallback ?? { labelIndex, directionIndex, box };
+    const direction = directions[directionIndex]!;
+    const box = createLabelBox(candidate, direction);
+    if (!isOnVisibleSky(box, view) || overlapsAny(box, occupiedBoxes)) continue;
+    const placement = { labelIndex, directionIndex, box };
+    if (overlapsAny(box, marks)) onMark = onMark ?? placement;
+    else if (overlapsAny(extendFreeEnds(box, direction), marks)) nearMark = nearMark ?? placement;
+    else return placement;
   }
-  return candidate.isOptional ? null : fallback;
+  return nearMark ?? (candidate.isOptional ? null : onMark);
 }
 
 /** Places `candidates` in order, upright and inside the horizon. One that has no room is dropped. */

@@ -4,15 +4,11 @@ import { toUnitVector, transformVector } from '@/domain/astronomy/vector';
 import { getSectorStartDeg, MANSION_COUNT, MANSION_WIDTH_DEG } from '@/domain/mansions/sectors';
 
 import type { PackedPoints } from './projection';
-import { packVectors, projectVectors } from './projection';
+import { packVectors, projectFigure } from './projection';
 
 interface BandGeometry {
   /** Line segments of both edges and of the boundaries between sectors. */
   outline: PackedPoints;
-  /** Line segments, one for each degree along the northern edge. */
-  ticks: PackedPoints;
-  /** Line segments. */
-  eclipticDashes: PackedPoints;
   /** The centre of each sector, from mansion 1. */
   sectorCenters: PackedPoints;
   /** The middle of each sector's southern edge. */
@@ -27,11 +23,12 @@ export interface MansionBand extends BandGeometry {
 /** The band reaches this ecliptic latitude on both sides. */
 export const BAND_LATITUDE_DEG = 8;
 
-const SEGMENTS_PER_SIDE = 4;
-const DASH_COUNT = 240;
-const DASH_LENGTH_DEG = 0.6;
+const SEGMENTS_PER_SIDE = 3;
+const DASH_COUNT = 360;
+const DASH_LENGTH_DEG = 0.4;
 
 let bandVectors: BandGeometry | undefined;
+let scaleVectors: Float32Array | undefined;
 
 function toEclipticVector(longitudeDeg: number, latitudeDeg: number): Vector3 {
   return eclipticToEquatorialJ2000(toUnitVector(longitudeDeg, latitudeDeg));
@@ -68,6 +65,21 @@ function listSectorSides(index: number): Vector3[][] {
 function createBandVectors(): BandGeometry {
   const packSectors = (getVectors: (index: number) => Vector3[]) =>
     packVectors(listVectors(MANSION_COUNT, (offset) => getVectors(offset + 1)));
+
+  return {
+    // The fourth side of a sector is the second of the previous one.
+    outline: packSectors((index) => listSectorSides(index).slice(0, 3).flat()),
+    sectorCenters: packSectors((index) => [toSectorVector(index, 0.5, 0)]),
+    sectorEdges: packSectors((index) => [toSectorVector(index, 0.5, -1)]),
+  };
+}
+
+/**
+ * Returns the degree ticks of the northern edge and the dashes of the ecliptic, as line segments in
+ * J2000 unit vectors. They are no part of a scene, because only a zoomed map draws them.
+ */
+export function getBandScaleVectors(): Float32Array {
+  if (scaleVectors) return scaleVectors;
   const ticks = listVectors(360, (longitudeDeg) => [
     toEclipticVector(longitudeDeg, BAND_LATITUDE_DEG),
     toEclipticVector(longitudeDeg, BAND_LATITUDE_DEG - (longitudeDeg % 5 === 0 ? 0.9 : 0.5)),
@@ -77,29 +89,21 @@ function createBandVectors(): BandGeometry {
     return [toEclipticVector(longitudeDeg, 0), toEclipticVector(longitudeDeg + DASH_LENGTH_DEG, 0)];
   });
 
-  return {
-    // The fourth side of a sector is the second of the previous one.
-    outline: packSectors((index) => listSectorSides(index).slice(0, 3).flat()),
-    ticks: packVectors(ticks),
-    eclipticDashes: packVectors(dashes),
-    sectorCenters: packSectors((index) => [toSectorVector(index, 0.5, 0)]),
-    sectorEdges: packSectors((index) => [toSectorVector(index, 0.5, -1)]),
-  };
+  scaleVectors = packVectors(ticks.concat(dashes));
+  return scaleVectors;
 }
 
 export function projectMansionBand(horizonMatrix: Matrix3): MansionBand {
   bandVectors ??= createBandVectors();
   return {
-    outline: projectVectors(bandVectors.outline, horizonMatrix),
-    ticks: projectVectors(bandVectors.ticks, horizonMatrix, 0),
-    eclipticDashes: projectVectors(bandVectors.eclipticDashes, horizonMatrix, 0),
-    sectorCenters: projectVectors(bandVectors.sectorCenters, horizonMatrix),
-    sectorEdges: projectVectors(bandVectors.sectorEdges, horizonMatrix),
+    outline: projectFigure(bandVectors.outline, horizonMatrix),
+    sectorCenters: projectFigure(bandVectors.sectorCenters, horizonMatrix),
+    sectorEdges: projectFigure(bandVectors.sectorEdges, horizonMatrix),
     pole: transformVector(horizonMatrix, toEclipticVector(0, 90)),
   };
 }
 
 /** Projects the outline of a sector, as line segments that also form a polygon. */
 export function projectSector(index: number, horizonMatrix: Matrix3): PackedPoints {
-  return projectVectors(packVectors(listSectorSides(index).flat()), horizonMatrix);
+  return projectFigure(packVectors(listSectorSides(index).flat()), horizonMatrix);
 }

@@ -22,7 +22,10 @@ export interface MapLabel {
 }
 
 const POLARIS_HIP = 11767;
-const CONSTELLATION_MIN_ZOOMS = { 1: 0.8, 2: 1.25, 3: 2.2 };
+const CONSTELLATION_MIN_ZOOMS = { 1: 0.7, 2: 1.25, 3: 2.2 };
+
+/** A selected mansion's brightest stars are named however faint. More would hide its asterism. */
+const NAMED_MARKER_COUNT = 2;
 
 /** From this zoom a sector is wide enough for its full name and its degree scale. */
 export const DETAILED_BAND_ZOOM = 2.4;
@@ -48,9 +51,12 @@ function listMansionLabels(): MapLabel[] {
 }
 
 function listStarLabels(selectedObject: SkyObject | null): MapLabel[] {
+  const markerStars =
+    selectedObject?.kind === 'mansion' ? getMansion(selectedObject.index).stars : [];
+  const markerHips = markerStars.slice(0, NAMED_MARKER_COUNT).map(({ hip }) => hip);
   return loadNamedStars()
-    .map(({ hip, magnitude, mansionIndex }) => {
-      const isMarker = selectedObject?.kind === 'mansion' && selectedObject.index === mansionIndex;
+    .map(({ hip, magnitude }) => {
+      const isMarker = markerHips.includes(hip);
       const minZoom = Math.min(getStarMinZoom(magnitude), isMarker ? DETAILED_BAND_ZOOM : Infinity);
       const star: SkyObject = { kind: 'star', hip };
       return createLabel(star, getStarIndex(hip), hip === POLARIS_HIP ? 0 : minZoom);

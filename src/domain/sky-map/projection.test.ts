@@ -1,6 +1,6 @@
 import { toHorizonVector } from '@/domain/astronomy/coordinates';
 
-import { listSegmentPoints, packVectors, projectVectors } from './projection';
+import { listSegmentPoints, packVectors, projectFigure } from './projection';
 
 const IDENTITY = [1, 0, 0, 0, 1, 0, 0, 0, 1];
 
@@ -8,7 +8,7 @@ function listEasternSegment(...altitudesDeg) {
   const vectors = altitudesDeg.map((altitudeDeg) =>
     toHorizonVector({ altitudeDeg, azimuthDeg: 90 }),
   );
-  return listSegmentPoints(projectVectors(packVectors(vectors), IDENTITY), 100);
+  return listSegmentPoints(projectFigure(packVectors(vectors), IDENTITY), 100);
 }
 
 describe('listSegmentPoints', () => {

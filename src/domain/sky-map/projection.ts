@@ -34,8 +34,9 @@ export function projectDirection({ x, y, z }: Vector3): Point {
 export function projectVectors(
   unitVectors: Float32Array,
   matrix: Matrix3,
-  minUp = MIN_SEGMENT_UP,
+  minUp: number,
 ): PackedPoints {
+  'worklet';
   const [eastX, eastY, eastZ, northX, northY, northZ, upX, upY, upZ] = matrix;
   const componentCount = unitVectors.length;
   const points = new Float32Array((componentCount / 3) * 2);
@@ -53,6 +54,11 @@ export function projectVectors(
     }
   }
   return points;
+}
+
+/** Also projects vectors somewhat below the horizon, so that a line to one of them can be drawn. */
+export function projectFigure(unitVectors: Float32Array, horizonMatrix: Matrix3): PackedPoints {
+  return projectVectors(unitVectors, horizonMatrix, MIN_SEGMENT_UP);
 }
 
 /** Returns the point at `distance` from the zenith towards `azimuthDeg`. */

@@ -14,6 +14,7 @@ import { useOpenMapObject } from './useOpenMapObject';
 
 interface GestureOptions extends Pick<MapCamera, 'view' | 'applyChange'> {
   frame: SkyFrame;
+  headerHeight: number;
   /** A worklet. */
   getLabelTargets: () => LabelTarget[];
 }
@@ -44,7 +45,8 @@ function createCameraGesture(applyChange: MapCamera['applyChange']) {
 }
 
 /** Pan, pinch and rotation move the camera on the UI thread; a tap opens what it lands on. */
-export function useMapGestures({ view, applyChange, frame, getLabelTargets }: GestureOptions) {
+export function useMapGestures(options: GestureOptions) {
+  const { view, applyChange, frame, headerHeight, getLabelTargets } = options;
   const openObject = useOpenMapObject();
   // A ref keeps the gestures from being rebuilt at each step of the time slider.
   const frameRef = useRef(frame);
@@ -62,6 +64,8 @@ export function useMapGestures({ view, applyChange, frame, getLabelTargets }: Ge
 
   return useMemo(() => {
     const tapGesture = Gesture.Tap()
+      // On Android a gesture takes the touches of transparent buttons above it, as the header's are.
+      .hitSlop({ top: -headerHeight })
       .maxDistance(MAX_TAP_DISTANCE)
       .onEnd(({ x, y }, isSuccessful) => {
         const tapView = view.get();
@@ -69,5 +73,5 @@ export function useMapGestures({ view, applyChange, frame, getLabelTargets }: Ge
         scheduleOnRN(openTappedObject, { x, y }, tapView, getLabelTargets());
       });
     return Gesture.Race(createCameraGesture(applyChange), tapGesture);
-  }, [applyChange, getLabelTargets, openTappedObject, view]);
+  }, [applyChange, getLabelTargets, headerHeight, openTappedObject, view]);
 }

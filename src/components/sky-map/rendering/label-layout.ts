@@ -106,7 +106,7 @@ function listCandidates(input: LabelLayoutInput, reticleBox: Box | null): LabelC
             gap: markRadius + MARK_GAP,
             directions: isFigure ? FIGURE_DIRECTIONS : SIDE_DIRECTIONS,
           };
-    const isOptional = isFigure && label.emphasis !== 'selected';
+    const isOptional = (isFigure || label.anchor === 'star') && label.emphasis !== 'selected';
     const size = measureLabel(labelIndex);
     candidates.push({ labelIndex, size, anchorPoint, gap, directions, isOptional });
   }

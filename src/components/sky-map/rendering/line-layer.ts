@@ -2,7 +2,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { getReticleRadius } from '@/domain/sky-map/highlight';
 import { DETAILED_BAND_ZOOM } from '@/domain/sky-map/map-labels';
-import { getAzimuthPoint, listSegmentPoints } from '@/domain/sky-map/projection';
+import { getAzimuthPoint, listSegmentPoints, projectVectors } from '@/domain/sky-map/projection';
 
 import type { LayerInput } from './layer-input';
 import { drawCircle, drawSegments, ORIGIN } from './skia-drawing';
@@ -32,9 +32,10 @@ function drawMansionBand(canvas: SkCanvas, { scene, style, radius, detailZoom }:
   const color = scene.isDaylight ? style.colors.heritage : style.colors.heritageLine;
   const paint = { color, strokeWidth: 0.7 };
   drawSegments(canvas, listSegmentPoints(band.outline, radius), paint);
-  drawSegments(canvas, listSegmentPoints(band.eclipticDashes, radius), paint);
+
   if (detailZoom >= DETAILED_BAND_ZOOM) {
-    drawSegments(canvas, listSegmentPoints(band.ticks, radius), paint);
+    const scaleSegments = projectVectors(style.bandScaleVectors, scene.horizonMatrix, 0);
+    drawSegments(canvas, listSegmentPoints(scaleSegments, radius), paint);
   }
 }
 

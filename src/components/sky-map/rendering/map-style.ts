@@ -2,6 +2,7 @@ import type { SkParagraphBuilder } from '@shopify/react-native-skia';
 
 import type { BodyId } from '@/domain/astronomy/bodies';
 import { loadStarCatalog } from '@/domain/catalog/load-star-catalog';
+import { getBandScaleVectors } from '@/domain/sky-map/mansion-band';
 import type { MapLabel } from '@/domain/sky-map/map-labels';
 import { listMapLabels } from '@/domain/sky-map/map-labels';
 import type { SceneContent } from '@/domain/sky-map/sky-scene';
@@ -28,6 +29,7 @@ export interface MapStyle {
   skyProgram: SkyProgram;
   starGroups: (StarGroup & { color: string })[];
   starMagnitudes: Float32Array;
+  bandScaleVectors: Float32Array;
   labels: (MapLabel & { lines: TextLine[] })[];
   /** North, east, south and west. */
   cardinals: TextLine[][];
@@ -80,6 +82,7 @@ export function createMapStyle(options: MapStyleOptions): MapStyle {
       color: adaptColor(getStarColor(group.colorIndex)),
     })),
     starMagnitudes: loadStarCatalog().magnitudes,
+    bandScaleVectors: getBandScaleVectors(),
     labels: listMapLabels(content).map((label) => ({
       ...label,
       lines: createLabelLines(label, options),

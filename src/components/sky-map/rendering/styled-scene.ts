@@ -29,6 +29,11 @@ const SKY_COLORS: Record<SkyRegion, string[]> = {
 
 const DAYLIGHT_SUN_ALTITUDE_DEG = -6;
 
+/** On a mark this small, a crescent under a quarter lit would be thinner than the eye can find. */
+function thickenCrescent(illuminatedFraction: number): number {
+  return Math.max(illuminatedFraction, Math.sqrt(illuminatedFraction) / 2);
+}
+
 export function styleScene(scene: SkyScene, theme: Theme): StyledScene {
   const sunAltitudeDeg = getLatitudeDeg(getBody(scene, 'sun').direction);
   const { brightLimbDeg, northDeg } = scene.moonAngles;
@@ -51,7 +56,7 @@ export function styleScene(scene: SkyScene, theme: Theme): StyledScene {
     },
     isDaylight: sunAltitudeDeg > DAYLIGHT_SUN_ALTITUDE_DEG,
     moonPhasePath: createMoonPhasePath(
-      getBody(scene, 'moon').illuminatedFraction,
+      thickenCrescent(getBody(scene, 'moon').illuminatedFraction),
       brightLimbDeg - northDeg - 90,
     ),
   };
