@@ -6,7 +6,7 @@ const now = '2027-01-18T12:20+03:00';
 export const screenStates: ScreenState[] = [
   { name: 'qibla', path, scenario: { now } },
   { name: 'qibla-aligned', path, scenario: { now, magneticHeadingDeg: 241 } },
-  { name: 'qibla-night', path, scenario: { places: ['nouakchott'] } },
+  { name: 'qibla-night', path, scenario: { now: '2027-01-18T21:00Z', places: ['nouakchott'] } },
   { name: 'qibla-calibration', path, scenario: { now, compass: 'interference' } },
   { name: 'qibla-approximate', path, scenario: { now: '2031-01-18T12:20+03:00' } },
   {

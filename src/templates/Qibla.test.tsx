@@ -174,6 +174,12 @@ describe('check by the Sun', () => {
     expect(screen.getByText(/below the horizon\.\s+.* tomorrow at 16:5\d\./)).toBeOnTheScreen();
   });
 
+  it('says to return by day when nothing lines up tomorrow', async () => {
+    await renderQibla({ places: ['london'], now: '2027-01-18T21:00Z' });
+
+    expect(screen.getByText(/Come back after sunrise/)).toBeOnTheScreen();
+  });
+
   it('uses shadows where the Sun never reaches the Qibla’s azimuth', async () => {
     await renderQibla({ now: '2027-01-18T09:00+03:00' });
 

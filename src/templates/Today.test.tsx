@@ -128,13 +128,33 @@ describe('Hijri date', () => {
     expect(screen.getByText('1 Jumādā II 1446')).toBeOnTheScreen();
   });
 
-  it('names the night that has begun only after Maghrib', async () => {
+  it('names no night before Maghrib', async () => {
     await renderApp('/', { now: '2027-02-07T17:30+03:00' });
-    expect(screen.queryByText(/The night of/)).toBeNull();
 
-    await advanceMinutes(150);
+    expect(screen.queryByText(/The night of/)).toBeNull();
+  });
+
+  it('names the night that has begun after Maghrib', async () => {
+    await renderApp('/', { now: '2027-02-07T20:00+03:00' });
 
     expect(screen.getByText('The night of 1 Ramadan 1448 has begun')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['2027-02-04', false],
+    ['2027-02-05', true],
+    ['2027-02-08', true],
+    ['2027-02-09', false],
+  ])('limits the crescent card to the 28th through the 1st: %s', async (date, isCardExpected) => {
+    await renderApp('/', { now: `${date}T12:00+03:00` });
+
+    expect(screen.queryByText('This evening’s crescent') !== null).toBe(isCardExpected);
+  });
+
+  it('announces the region’s declaration in a banner', async () => {
+    await renderApp('/', { places: ['cairo'], feedAgeDays: 0, now: '2027-02-07T12:00+02:00' });
+
+    expect(screen.getByText('Declared for Egypt')).toBeOnTheScreen();
   });
 
   it('has no official badge without a declaration', async () => {

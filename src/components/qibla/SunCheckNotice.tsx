@@ -28,6 +28,8 @@ export function SunCheckNotice({ sunCheck, timeZone }: { sunCheck: SunCheck; tim
     sentences.push(
       t(`qibla.sun.alignment.${kind}.${day}`, { time: formatTime(instantMs, timeZone) }),
     );
+  } else if (!position) {
+    sentences.push(t('qibla.sun.returnByDay'));
   }
 
   return (

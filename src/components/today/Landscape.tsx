@@ -2,13 +2,13 @@ import { View } from 'react-native';
 import { interpolate } from 'react-native-reanimated';
 import { Defs, G, LinearGradient, Path, Rect, Stop, Svg } from 'react-native-svg';
 
+import type { Point } from '@/domain/sky-map/plane';
 import { useSvgId } from '@/hooks/useSvgId';
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorStop } from '@/theme/color-math';
 import { interpolateColor } from '@/theme/color-math';
 
 import { Glow } from '../graphics/Glow';
-import type { Point } from '@/domain/sky-map/plane';
 import type { SunPathGeometry } from './sun-path-geometry';
 
 const HALO_RADIUS = 62;
@@ -54,7 +54,7 @@ export function Landscape({ geometry, sun, sunAltitudeDeg }: LandscapeProps) {
   };
 
   return (
-    <View aria-hidden className="pointer-events-none absolute inset-x-0 bottom-0">
+    <View aria-hidden className="absolute inset-x-0 bottom-0 pointer-events-none">
       <Svg
         width={width}
         height={height + HALO_RADIUS}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Circle, Defs, LinearGradient, Polyline, Stop, Svg } from 'react-native-svg';
 
 import type { TimetableRow } from '@/domain/prayer/timetable-rows';
+import type { Point } from '@/domain/sky-map/plane';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { PrayerSchedule } from '@/hooks/usePrayerSchedule';
 import { useSvgId } from '@/hooks/useSvgId';
@@ -10,7 +11,6 @@ import { useTheme } from '@/hooks/useTheme';
 import { SUN_COLORS } from '@/theme/body-style';
 
 import { Drawing } from '../graphics/Drawing';
-import type { Point } from '@/domain/sky-map/plane';
 import { formatPoint } from '../graphics/svg-path';
 import type { SunPathGeometry } from './sun-path-geometry';
 import { SunPathLabels } from './SunPathLabels';

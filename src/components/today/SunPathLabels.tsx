@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { PrayerName } from '@/domain/prayer/prayer-settings';
 import { mapPrayers } from '@/domain/prayer/prayer-settings';
+import type { Point } from '@/domain/sky-map/plane';
 import { getDistance } from '@/domain/sky-map/plane';
 
 import { DrawingLabel } from '../graphics/DrawingLabel';
-import type { Point } from '@/domain/sky-map/plane';
 import { estimateTextSize } from '../graphics/estimate-text-size';
 import type { SunPathGeometry } from './sun-path-geometry';
 import { layOutSunPathLabels } from './sun-path-labels';

@@ -2,7 +2,6 @@ import type { Observer } from '@/domain/astronomy/observer';
 import { computeHorizonMatrix } from '@/domain/astronomy/sky-snapshot';
 import { toUnitVector, transformVector } from '@/domain/astronomy/vector';
 import { loadStarColumns } from '@/domain/catalog/load-star-catalog';
-
 import type { Point } from '@/domain/sky-map/plane';
 
 export interface ProjectedStar extends Point {

@@ -5,7 +5,6 @@ import { createHorizontalTrack } from '@/domain/astronomy/track';
 import type { PrayerName } from '@/domain/prayer/prayer-settings';
 import { mapPrayers } from '@/domain/prayer/prayer-settings';
 import type { PrayerDay } from '@/domain/prayer/prayer-times';
-
 import type { Point } from '@/domain/sky-map/plane';
 
 export interface SunPathGeometry {

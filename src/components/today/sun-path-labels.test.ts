@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { toObserver } from '@/domain/places/place';
 import { DEFAULT_PRAYER_SETTINGS, mapPrayers, METHOD_IDS } from '@/domain/prayer/prayer-settings';
 import { calculatePrayerDay } from '@/domain/prayer/prayer-times';
-import { getLabelBox } from '@/domain/star-chart/label-layout';
 import { containsPoint } from '@/domain/sky-map/plane';
+import { getLabelBox } from '@/domain/star-chart/label-layout';
 import { containsBox, overlapsBox } from '@/domain/star-chart/shapes';
 import { addDays } from '@/domain/time/civil-date';
 

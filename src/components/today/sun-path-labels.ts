@@ -1,7 +1,7 @@
 import type { PrayerName } from '@/domain/prayer/prayer-settings';
+import type { Size } from '@/domain/sky-map/plane';
 import type { LabelPosition } from '@/domain/star-chart/label-layout';
 import { layOutLabels } from '@/domain/star-chart/label-layout';
-import type { Size } from '@/domain/sky-map/plane';
 import { getDiscBox, listPolylineSegments } from '@/domain/star-chart/shapes';
 
 import type { SunPathGeometry } from './sun-path-geometry';
