@@ -8,6 +8,15 @@ async function locateRimName(page, name) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+/** Scrolls a virtualised list until `locator`, which it may not have mounted yet, is attached. */
+async function scrollUntilAttached(page, locator) {
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    expect(await locator.count()).toBe(1);
+  }).toPass();
+}
+
 test('acceptance check 12: the list has 28 mansions, exactly one of them current', async ({
   page,
 }) => {
@@ -15,6 +24,8 @@ test('acceptance check 12: the list has 28 mansions, exactly one of them current
   await page.getByRole('tab', { name: 'Heritage' }).click();
 
   const rows = page.getByTestId('mansion-row');
+  await scrollUntilAttached(page, rows.filter({ hasText: 'بطن الحوت' }));
+
   await expect(rows).toHaveCount(28);
   await expect(rows.filter({ hasText: 'Moon here now' })).toHaveText([/al-Thurayyā/]);
 });
@@ -59,7 +70,7 @@ test('search finds Aldebaran by transliteration, Arabic name and meaning', async
 test('a search from far down the list shows its best match', async ({ page }) => {
   await openApp(page, '/heritage');
   await page.getByRole('tab', { name: 'Star Names' }).click();
-  await page.getByTestId('star-row').nth(25).scrollIntoViewIfNeeded();
+  await scrollUntilAttached(page, page.getByText('Altair', { exact: true }));
 
   await page.getByRole('searchbox').fill('s');
 

@@ -41,7 +41,7 @@ interface SkyObjectRowProps {
   onPress: () => void;
   /** A status or a button at the end of the row, outside its touch target. */
   accessory?: ReactNode;
-  /** Further lines under the object's kind. */
+  /** Further lines, under both names. */
   children?: ReactNode;
 }
 
@@ -57,15 +57,19 @@ export function SkyObjectRow({ object, onPress, accessory, children }: SkyObject
         className="min-h-16 flex-1 flex-row items-center gap-3 py-2.5"
       >
         <SkyObjectBadge object={object} size={44} />
-        <SkyObjectNames
-          name={getSkyObjectName(object, language)}
-          nameArabic={getArabicName(object)?.nameArabic ?? null}
-        >
-          <AppText variant="subhead" color="textTertiary">
-            {describeKind(object, language, t)}
-          </AppText>
+        <View className="flex-1">
+          <View className="flex-row">
+            <SkyObjectNames
+              name={getSkyObjectName(object, language)}
+              nameArabic={getArabicName(object)?.nameArabic ?? null}
+            >
+              <AppText variant="subhead" color="textTertiary">
+                {describeKind(object, language, t)}
+              </AppText>
+            </SkyObjectNames>
+          </View>
           {children}
-        </SkyObjectNames>
+        </View>
       </Touchable>
       {accessory}
       <Divider className="absolute bottom-0 end-5 start-[76px]" />

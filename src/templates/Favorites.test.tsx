@@ -44,7 +44,9 @@ describe('Favorites', () => {
   it('says where to look for an object that is up', async () => {
     await renderApp('/favorites', { favorites: ['star-11767'] });
 
-    expect(screen.getByRole('button', { name: 'Polaris' })).toHaveTextContent(/25° up, N/);
+    expect(screen.getByRole('button', { name: 'Polaris' })).toHaveTextContent(
+      /To the north, 25° up/,
+    );
   });
 
   it('asks for a place instead of saying what is up', async () => {

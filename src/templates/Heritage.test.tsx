@@ -1,4 +1,7 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
+
+import { getWheelScale, WHEEL_SIZE } from '@/components/mansions/wheel-geometry';
 
 import { renderApp } from '../../tests/render-app';
 
@@ -53,6 +56,18 @@ describe('Lunar Mansions', () => {
 
     expect(getCurrentRow()).toHaveTextContent(/al-Dabarān/);
     expect(screen.getByLabelText(/The Moon is in al-Dabarān/)).toBeVisible();
+  });
+
+  it('opens the sector under a touch, a quarter turn after the current one on the left', async () => {
+    await renderApp('/heritage');
+    const touchArea = screen.getByTestId('wheel-touch-area', { includeHiddenElements: true });
+    const diameter = WHEEL_SIZE.width * getWheelScale(Dimensions.get('window').width);
+
+    fireEvent(touchArea, 'pressIn', { nativeEvent: { locationX: 40, locationY: diameter / 2 } });
+    fireEvent(touchArea, 'pressOut');
+    fireEvent.press(touchArea);
+
+    expect(screen).toHavePathname('/mansions/10');
   });
 
   it('needs no place', async () => {

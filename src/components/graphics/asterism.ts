@@ -7,8 +7,8 @@ import type { Constellation } from '@/domain/catalog/load-constellations';
 import { STAR_CLUSTERS } from '@/domain/catalog/star-clusters';
 import { getStar } from '@/domain/catalog/stars';
 import type { Mansion, MansionStar } from '@/domain/mansions/load-mansions';
-import { EMPTY_FIELD_RADIUS_DEG } from '@/domain/star-chart/mansion-chart';
 import type { Point } from '@/domain/sky-map/plane';
+import { EMPTY_FIELD_RADIUS_DEG } from '@/domain/star-chart/mansion-chart';
 
 export interface AsterismStar extends Point {
   hip: number;

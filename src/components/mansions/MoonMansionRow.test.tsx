@@ -1,4 +1,4 @@
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { applyLocale } from '@/i18n/i18n';
 
@@ -15,29 +15,30 @@ jest.mock('@assets/locales/en/stars.json', () => {
 /** By astronomy-engine, the Moon is then in mansion 3, which it leaves at 19:15 UTC. */
 const NOW_MS = Date.parse('2027-01-18T12:00Z');
 
-function renderRow(timeZone) {
+async function renderRow(timeZone) {
   applyLocale({ language: 'en', numberingSystem: 'latin', uses24HourClock: true });
   renderRouter({
     index: () => <MoonMansionRow nowMs={NOW_MS} timeZone={timeZone} />,
     'mansions/[index]': () => null,
   });
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 describe('MoonMansionRow', () => {
-  it('gives the time at which the Moon moves on', () => {
-    renderRow('Asia/Riyadh');
+  it('gives the time at which the Moon moves on', async () => {
+    await renderRow('Asia/Riyadh');
 
     expect(screen.getByText('Mansion 3, until 22:15')).toBeVisible();
   });
 
-  it('adds the weekday when the Moon moves on after midnight', () => {
-    renderRow('Australia/Sydney');
+  it('adds the weekday when the Moon moves on after midnight', async () => {
+    await renderRow('Australia/Sydney');
 
     expect(screen.getByText('Mansion 3, until Tue 06:15')).toBeVisible();
   });
 
-  it('opens the mansion', () => {
-    renderRow('Asia/Riyadh');
+  it('opens the mansion', async () => {
+    await renderRow('Asia/Riyadh');
 
     fireEvent.press(screen.getByRole('button', { name: 'Moon in al-Thurayyā' }));
 

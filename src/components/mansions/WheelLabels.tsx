@@ -8,6 +8,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from '../AppText';
 import { HeritageText } from '../HeritageText';
+import { hasDeepDescender } from './hub-layout';
 import { getWheelColors } from './wheel-colors';
 import { getSectorAngleDeg, WHEEL_RADII } from './wheel-geometry';
 
@@ -19,11 +20,8 @@ const LABEL_PROPS = { align: 'center', allowFontScaling: false } as const;
 /** Labels further than this from the top are turned over, so that none is upside down. */
 const MAX_UPRIGHT_ANGLE_DEG = 95;
 
-/** These final letters descend so far that they would touch the ring below. */
-const DEEP_DESCENDER = /[حع]$/;
-
 function getNameFontSize(name: string, isCurrent: boolean): number {
-  if (name.length > 6 || DEEP_DESCENDER.test(name)) return 12.5;
+  if (name.length > 6 || hasDeepDescender(name)) return 12.5;
   return isCurrent ? 14.5 : 13.5;
 }
 
