@@ -54,7 +54,8 @@ test('acceptance check 3: a Fajr offset of +3 shows Fajr three minutes later', a
 });
 
 test('a setting survives a restart', async ({ page }) => {
-  await openApp(page, '/settings/asr-school');
+  await openApp(page, '/settings');
+  await clickButton(page, 'Asr school');
 
   await page.getByRole('radio', { name: 'Hanafi' }).click();
   await restartApp(page);

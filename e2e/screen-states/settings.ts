@@ -12,6 +12,8 @@ export const screenStates: ScreenState[] = [
     name: 'settings-feed-outdated',
     path: '/settings',
     scenario: { feedAgeDays: 9, notify: ['fajr'], notificationPermission: 'denied' },
+    prepareState: (page, t) =>
+      page.getByRole('button', { name: t('settings.refreshFeed') }).scrollIntoViewIfNeeded(),
   },
   {
     name: 'settings-delete-confirmation',

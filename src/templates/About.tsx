@@ -9,12 +9,10 @@ import { CreditsGroup } from '@/components/settings/CreditsGroup';
 import { PrivacyGroup } from '@/components/settings/PrivacyGroup';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 
 export function About() {
   const { t } = useTranslation();
-  const { isolateValue } = useFormatter();
   const { appInfo } = useServices();
   const router = useRouter();
 
@@ -28,9 +26,15 @@ export function About() {
         <AppText color="heritage" align="center">
           {t('common.tagline')}
         </AppText>
-        <AppText variant="caption" color="textTertiary" align="center" className="mt-1">
-          {t('about.version', { version: isolateValue(appInfo.appVersion) })}
-        </AppText>
+        {/* Outside `t`, which would rewrite the version as a decimal number. */}
+        <View accessible className="mt-1 flex-row items-baseline gap-1">
+          <AppText variant="caption" color="textTertiary">
+            {t('about.version')}
+          </AppText>
+          <AppText variant="caption" color="textTertiary">
+            {appInfo.appVersion}
+          </AppText>
+        </View>
         <AppText variant="subhead" color="textSecondary" align="center" className="mt-3">
           {t('about.name')}
         </AppText>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { OptionRow } from '@/components/OptionRow';
 import { AsrShadowDiagram } from '@/components/settings/AsrShadowDiagram';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
+import { ASR_SHADOW_FACTORS } from '@/domain/prayer/method-times';
 import type { AsrSchool } from '@/domain/prayer/prayer-settings';
 import { ASR_SCHOOLS } from '@/domain/prayer/prayer-settings';
 import { usePrayerTimePreview } from '@/hooks/usePrayerTimePreview';
@@ -35,7 +36,7 @@ export function AsrSchoolSettings() {
       title={t('settings.asrSchool.title')}
       introduction={t('settings.asrSchool.introduction')}
     >
-      <AsrShadowDiagram shadowFactor={selectedSchool === 'hanafi' ? 2 : 1} />
+      <AsrShadowDiagram shadowFactor={ASR_SHADOW_FACTORS[selectedSchool]} />
       <View role="radiogroup">
         {ASR_SCHOOLS.map((asrSchool) => (
           <SchoolOption

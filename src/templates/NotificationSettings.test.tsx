@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { changeLanguage } from '@/actions/language';
 import { usePlacesStore } from '@/stores/places.store';

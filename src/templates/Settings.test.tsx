@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { usePlacesStore } from '@/stores/places.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
@@ -177,7 +177,7 @@ describe('data', () => {
 
 describe('About', () => {
   it.each([
-    /Version 1\.0\.0/,
+    /^1\.0\.0$/,
     /Your location stays on this phone/,
     /language model wrote the stories/,
     /GeoNames.*CC BY 4\.0/,

@@ -44,7 +44,7 @@ export function AsrShadowDiagram({ shadowFactor }: { shadowFactor: number }) {
           />
           <Path
             d={`M${GNOMON_X},${GROUND_Y}H${noonX}`}
-            stroke={colors.textTertiary}
+            stroke={colors.borderStrong}
             strokeWidth={4}
           />
           <Path d={`M${noonX},${GROUND_Y}H${tipX}`} stroke={colors.accent} strokeWidth={4} />

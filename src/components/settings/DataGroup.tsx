@@ -1,7 +1,9 @@
+import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { usePreferencesStore } from '@/stores/preferences.store';
 
+import { ListRow } from '../ListRow';
 import { SwitchRow } from '../SwitchRow';
 import { DeleteDataRow } from './DeleteDataRow';
 import { RefreshFeedRow } from './RefreshFeedRow';
@@ -9,6 +11,7 @@ import { SettingsGroup } from './SettingsGroup';
 
 export function DataGroup() {
   const { t } = useTranslation();
+  const router = useRouter();
   const diagnostics = usePreferencesStore((preferences) => preferences.diagnostics);
   const setDiagnostics = usePreferencesStore((preferences) => preferences.setDiagnostics);
 
@@ -21,6 +24,11 @@ export function DataGroup() {
         subtitle={t('settings.diagnostics.hint')}
         isOn={diagnostics}
         onChange={setDiagnostics}
+      />
+      <ListRow
+        icon="information-outline"
+        title={t('about.title')}
+        onPress={() => router.navigate('/settings/about')}
       />
       <DeleteDataRow />
     </SettingsGroup>
