@@ -67,6 +67,15 @@ describe('Mansion Detail', () => {
     ).toBeVisible();
   });
 
+  it.each([
+    [19, /^It lies 14° south of the ecliptic, so the Moon passes well to its north\.$/],
+    [28, /^It lies 26° north of the ecliptic.* just outside its sector/],
+  ])('explains why the Moon misses the stars of mansion %d', async (index, expectedText) => {
+    await renderApp(`/mansions/${index}`);
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
   it('lists the Necklace in place of the stars that al-Baldah lacks', async () => {
     await renderApp('/mansions/21');
 

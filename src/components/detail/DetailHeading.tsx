@@ -66,7 +66,7 @@ export function DetailHeading({
   return (
     <View>
       {isArabic && arabicTitle ? (
-        <View className="-mb-1 flex-row flex-wrap-reverse items-center justify-between gap-x-4 gap-y-3">
+        <View className="mb-1.5 flex-row flex-wrap-reverse items-center justify-between gap-x-4 gap-y-3">
           {arabicTitle}
           {chip}
         </View>

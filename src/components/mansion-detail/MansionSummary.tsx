@@ -10,6 +10,7 @@ import { DetailHeading } from '../detail/DetailHeading';
 import { ShowOnMapButton } from '../detail/ShowOnMapButton';
 import { Divider } from '../Divider';
 import { StatusChip } from '../StatusChip';
+import { MarkerOffsetNote } from './MarkerOffsetNote';
 import { VisitRow } from './VisitRow';
 
 const ARABIC_FONT_SIZES = { oneWord: 60, twoWords: 46 };
@@ -36,6 +37,7 @@ export function MansionSummary({ mansion, nowMs }: { mansion: Mansion; nowMs: nu
       <VisitRow body="moon" index={index} nowMs={nowMs} />
       <Divider className="ms-[50px]" />
       <VisitRow body="sun" index={index} nowMs={nowMs} />
+      <MarkerOffsetNote mansion={mansion} />
     </View>
   );
 }

@@ -23,6 +23,7 @@ import { SunMark } from '../graphics/SunMark';
 
 /** Includes the glow, which reaches into the row's margins. */
 const ICON_SIZE = 60;
+const NO_BREAK_SPACE = '\u00A0';
 
 function LuminaryIcon({ moonPhase }: { moonPhase: MoonPhase | null }) {
   const mark = { x: 0, y: 0, radius: ICON_SIZE / 4 };
@@ -52,7 +53,8 @@ export function VisitRow({ body, index, nowMs }: VisitRowProps) {
   const isCurrent = visit.startMs <= nowMs;
 
   function formatDay(instantMs: number, hasYear = false): string {
-    return formatDate(toCivilDate(instantMs, timeZone), { width: 'short', hasYear });
+    const text = formatDate(toCivilDate(instantMs, timeZone), { width: 'short', hasYear });
+    return text.replace(/ /g, NO_BREAK_SPACE);
   }
 
   function formatRange(): string {
@@ -97,23 +99,23 @@ export function VisitRow({ body, index, nowMs }: VisitRowProps) {
     <View accessible className="flex-row items-center gap-3.5 py-3">
       <LuminaryIcon moonPhase={moonPhase} />
       <View className="flex-1">
-        <View className="flex-row flex-wrap justify-between gap-x-3">
-          <AppText variant="subhead" color="textTertiary" className="shrink">
-            {t(`mansionDetail.visit.${body}.${isCurrent ? 'current' : 'next'}`)}
-          </AppText>
-          <AppText variant="subhead" color="textSecondary" className="shrink">
+        <AppText variant="subhead" color="textTertiary">
+          {t(`mansionDetail.visit.${body}.${isCurrent ? 'current' : 'next'}`)}
+        </AppText>
+        <AppText weight="medium">{formatRange()}</AppText>
+        <View className="mt-0.5 flex-row flex-wrap justify-between gap-x-3">
+          {moonPhase && (
+            <AppText variant="caption" color="textSecondary" className="shrink">
+              {t('mansions.moonPhase', {
+                phase: t(`moonPhases.${moonPhase.name}`),
+                percent: formatPercent(moonPhase.illuminatedFraction),
+              })}
+            </AppText>
+          )}
+          <AppText variant="caption" color="textSecondary" className="shrink">
             {describeNextEvent()}
           </AppText>
         </View>
-        <AppText weight="medium">{formatRange()}</AppText>
-        {moonPhase && (
-          <AppText variant="caption" color="textTertiary" className="mt-0.5">
-            {t('mansions.moonPhase', {
-              phase: t(`moonPhases.${moonPhase.name}`),
-              percent: formatPercent(moonPhase.illuminatedFraction),
-            })}
-          </AppText>
-        )}
       </View>
     </View>
   );

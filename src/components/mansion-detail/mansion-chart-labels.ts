@@ -130,7 +130,7 @@ export function layOutMansionLabels(
       ...listFigureLabels(figure.stars, discs, language),
       createEclipticLabel(t('starChart.ecliptic'), ecliptic.y, bounds),
       ...(isEmptyField ? [necklaceLabel] : []),
-      ...listFieldStarLabels(field, isEmptyField ? contextFigure : figure, discs, language),
+      ...listFieldStarLabels(field, figure, discs, language),
       ...listConstellationLabels(field.constellationLabels, language),
     ],
     {

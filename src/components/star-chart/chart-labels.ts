@@ -1,6 +1,8 @@
+import { findNamedStar } from '@/domain/catalog/load-named-stars';
 import { getStarByHip } from '@/domain/catalog/stars';
 import type { Language } from '@/domain/language';
 import { getScript } from '@/domain/language';
+import { loadMansions } from '@/domain/mansions/load-mansions';
 import { getDistance } from '@/domain/sky-map/plane';
 import type { ChartBody } from '@/domain/star-chart/chart-bodies';
 import type { LabelConstraints } from '@/domain/star-chart/label-layout';
@@ -72,6 +74,15 @@ export function listFigureLabels(
   });
 }
 
+/** Some stars bear the name of a mansion that lies elsewhere: Subra is al-Zubrah. */
+function hasBorrowedMansionName(hip: number): boolean {
+  const star = findNamedStar(hip);
+  return (
+    star?.mansionIndex === null &&
+    loadMansions().some((mansion) => mansion.nameArabic === star.nameArabic)
+  );
+}
+
 /** Labels the brightest named stars outside `figure`. */
 export function listFieldStarLabels(
   field: StarField,
@@ -88,6 +99,7 @@ export function listFieldStarLabels(
       !figure.stars.some((star) => star.hip === hip),
   );
   return excludeCoveredStars(stars, discs)
+    .filter((star) => !hasBorrowedMansionName(star.hip))
     .flatMap((star) => {
       const text = loadStarText(star.hip, language);
       return text ? createDiscLabel(text.name, LABEL_STYLES.star, getStarDisc(star)) : [];

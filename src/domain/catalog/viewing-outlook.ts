@@ -38,7 +38,8 @@ export interface ViewingOutlook {
 
 const NAKED_EYE_LIMITING_MAGNITUDE = 5.5;
 const MOON_GLARE_LIMITING_MAGNITUDE = 2.5;
-const MAX_MOON_SEPARATION_DEG = 20;
+/** The stars of the northernmost mansions are 26° from the ecliptic. */
+const MAX_MOON_SEPARATION_DEG = 30;
 const MIN_GLARE_ILLUMINATED_FRACTION = 0.5;
 
 /** A thinner Moon is within 37° of the Sun. */

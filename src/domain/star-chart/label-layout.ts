@@ -1,4 +1,5 @@
 import type { Box, Point, Size } from '@/domain/sky-map/plane';
+
 import type { Disc, Segment } from './shapes';
 import { containsBox, intersectsSegment, overlapsBox } from './shapes';
 

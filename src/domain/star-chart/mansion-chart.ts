@@ -4,10 +4,10 @@ import { STAR_CLUSTERS } from '@/domain/catalog/star-clusters';
 import { getStarIndex } from '@/domain/catalog/stars';
 import type { Mansion, MansionLine, MansionStar } from '@/domain/mansions/load-mansions';
 import { MANSION_WIDTH_DEG } from '@/domain/mansions/sectors';
+import type { Point } from '@/domain/sky-map/plane';
 
 import type { ChartFrame, ChartProjection } from './projection';
 import { fitProjection, projectDirection, toAngleFromCenterDeg } from './projection';
-import type { Point } from '@/domain/sky-map/plane';
 import type { Disc } from './shapes';
 import type { StarField, StarFigure } from './star-field';
 import { createStarField, projectStar, toDirection } from './star-field';

@@ -1,9 +1,9 @@
 import type { Mansion } from '@/domain/mansions/load-mansions';
+import { getBoxCenter, getDistance } from '@/domain/sky-map/plane';
 
 import type { ChartBody } from './chart-bodies';
 import { isCompactAsterism, type MansionChartLayout, projectMansionFigure } from './mansion-chart';
 import type { ChartFrame } from './projection';
-import { getBoxCenter, getDistance } from '@/domain/sky-map/plane';
 import { type Disc, getBoundingBox } from './shapes';
 import type { StarFigure } from './star-field';
 

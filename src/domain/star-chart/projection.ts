@@ -1,9 +1,9 @@
 import { DEGREES_PER_RADIAN } from '@/domain/astronomy/angles';
 import type { Vector3 } from '@/domain/astronomy/vector';
 import { computeCrossProduct, computeDotProduct, normalizeVector } from '@/domain/astronomy/vector';
-
 import type { Box, Point, Size } from '@/domain/sky-map/plane';
 import { getBoxCenter } from '@/domain/sky-map/plane';
+
 import { getBoundingBox } from './shapes';
 
 /** The size of a chart. The status bar and the header cover its top, down to `headerBottom`. */

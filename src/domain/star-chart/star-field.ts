@@ -6,12 +6,12 @@ import { computeSeparationDeg, toUnitVector, type Vector3 } from '@/domain/astro
 import { type Constellation, loadConstellations } from '@/domain/catalog/load-constellations';
 import { loadStarCatalog } from '@/domain/catalog/load-star-catalog';
 import { countStarsToMagnitude, findStarIndicesWithin } from '@/domain/catalog/stars';
+import type { Point } from '@/domain/sky-map/plane';
+import { containsPoint } from '@/domain/sky-map/plane';
 
 import type { ChartFrame, ChartProjection } from './projection';
 import { projectDirection, toAngleFromCenterDeg } from './projection';
-import type { Point } from '@/domain/sky-map/plane';
 import type { Segment } from './shapes';
-import { containsPoint } from '@/domain/sky-map/plane';
 import { intersectsSegment } from './shapes';
 
 export interface ChartStar extends Point {
