@@ -60,7 +60,7 @@ describe('formatNumber', () => {
     ['en', '4,791.7'],
     ['fr', '4\u00A0791,7'],
     ['tr', '4.791,7'],
-    ['ar', '٤٬٧٩١٫٧'],
+    ['ar', '٤٧٩١٫٧'],
   ])('uses the separators of %s', (language, expectedText) => {
     expect(activateLocale(language).formatNumber(4791.693, 1)).toBe(expectedText);
   });

@@ -15,7 +15,8 @@ const COMPASS_POINTS = [
 ] as const;
 
 function getSeparators({ language, numberingSystem }: Locale): { decimal: string; group: string } {
-  if (numberingSystem !== 'latin') return { decimal: '٫', group: '٬' };
+  // In Plex the Arabic thousands separator looks like the decimal one, so digits are not grouped.
+  if (numberingSystem !== 'latin') return { decimal: '٫', group: '' };
   if (language === 'fr') return { decimal: ',', group: '\u00A0' };
   if (language === 'tr' || language === 'ar') return { decimal: ',', group: '.' };
   return { decimal: '.', group: ',' };
