@@ -52,7 +52,11 @@ export const sightingReportSchema = z
 export const feedQuerySchema = z.object({
   since: z
     .union(
-      [z.iso.datetime({ offset: true }), z.iso.date(), z.literal('')],
+      [
+        z.iso.datetime({ offset: true }),
+        z.iso.date(),
+        z.literal('').meta({ type: 'string', maxLength: 0 }),
+      ],
       'must be an ISO 8601 date or date-time, such as 2026-02-16T18:00:00Z',
     )
     .optional()
