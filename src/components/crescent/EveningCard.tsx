@@ -7,6 +7,7 @@ import {
   hasCrescent,
   isNearConjunction,
 } from '@/domain/crescent/evening-summary';
+import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from '../AppText';
 import { Drawing } from '../graphics/Drawing';
@@ -28,13 +29,14 @@ interface EveningCardProps {
 
 /** A link to one evening, with a thumbnail of its crescent. */
 export function EveningCard({ evening, caption, title, message, onPress }: EveningCardProps) {
+  const { isRedMode } = useTheme();
   const crescent =
     isNearConjunction(evening) && hasCrescent(evening) ? getPrimaryGeometry(evening) : null;
 
   return (
     <Touchable
       onPress={() => onPress()}
-      className="flex-row items-center overflow-hidden rounded-card bg-surface-raised pe-2"
+      className={`flex-row items-center overflow-hidden rounded-card bg-surface-raised pe-2 ${isRedMode ? 'border border-border' : ''}`}
     >
       <View className="w-[72px] items-center justify-center self-stretch pb-3">
         <SkyGradient sunAltitudeDeg={DUSK_SUN_ALTITUDE_DEG} />

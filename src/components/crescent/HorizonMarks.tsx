@@ -1,11 +1,11 @@
 import { Circle, Path } from 'react-native-svg';
 
 import type { CrescentGeometry } from '@/domain/crescent/geometry';
+import type { Point } from '@/domain/sky-map/plane';
 import { useTheme } from '@/hooks/useTheme';
 import { SUN_COLORS } from '@/theme/body-style';
 
 import { Glow } from '../graphics/Glow';
-import type { Point } from '../graphics/svg-path';
 import { createLinePath } from '../graphics/svg-path';
 import { CrescentMark } from './CrescentMark';
 import { Ground } from './Ground';

@@ -2,8 +2,7 @@
 import { normalizeDegrees, normalizeSignedDegrees } from '@/domain/astronomy/angles';
 import type { ConjunctionEvening } from '@/domain/crescent/evening-summary';
 import { isMoonUpAtSunset } from '@/domain/crescent/evening-summary';
-
-import type { Point } from '../graphics/svg-path';
+import type { Point } from '@/domain/sky-map/plane';
 
 export const HORIZON_Y = 144;
 export const GROUND_HEIGHT = 84;

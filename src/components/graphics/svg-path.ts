@@ -2,8 +2,6 @@
 import { RADIANS_PER_DEGREE } from '@/domain/astronomy/angles';
 import type { Point } from '@/domain/sky-map/plane';
 
-export type { Point };
-
 function roundLength(length: number): number {
   return Math.round(length * 100) / 100;
 }

@@ -6,9 +6,10 @@ import { computeMoonPhase } from '../astronomy/moon-phase';
 import type { Observer } from '../astronomy/observer';
 import type { Track } from '../astronomy/track';
 import { createTrack } from '../astronomy/track';
+import { findMeanNoonMs } from '../prayer/solar-day';
 import type { CivilDate } from '../time/civil-date';
-import { addDays } from '../time/civil-date';
-import { getDayInterval, toCivilDate, toInstantMs } from '../time/time-zone';
+import { addDays, toEpochDay } from '../time/civil-date';
+import { getDayInterval, toCivilDate } from '../time/time-zone';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../time/units';
 import type { OdehResult, YallopResult } from './criteria';
 import { evaluateOdeh, evaluateYallop, isSightingPossible } from './criteria';
@@ -90,11 +91,7 @@ function findSunset(
   timeZone: string,
   deltaTSeconds?: number,
 ): Sunset | null {
-  const clockNoonMs = toInstantMs({ ...date, hour: 12, minute: 0 }, timeZone);
-  const noonOffsetMs = (0.5 - observer.longitudeDeg / 360) * MS_PER_DAY;
-  const meanNoonMs =
-    Math.round((clockNoonMs - noonOffsetMs) / MS_PER_DAY) * MS_PER_DAY + noonOffsetMs;
-
+  const meanNoonMs = findMeanNoonMs(toEpochDay(date), observer.longitudeDeg, timeZone);
   const startMs = meanNoonMs - MAX_EQUATION_OF_TIME_MS;
   const endMs = meanNoonMs + MS_PER_DAY / 2 + MAX_EQUATION_OF_TIME_MS;
   const trackInterval = { startMs, endMs: endMs + MAX_LAG_MS * BEST_TIME_LAG_FRACTION };
