@@ -29,3 +29,12 @@ test('the star button of a mansion keeps its state after a restart', async ({ pa
 
   await expect(page.getByRole('button', { name: 'Remove from Favorites' })).toBeVisible();
 });
+
+test('Show on map keeps the time that Object Detail displays', async ({ page }) => {
+  await openApp(page, `/objects/planet-saturn?at=${Date.parse('2027-10-18T22:07+03:00')}`);
+
+  await page.getByRole('button', { name: 'Show on map' }).click();
+
+  await expect(page).toHaveURL(/\/sky-map/);
+  await expect(page.getByText('22:07').first()).toBeVisible();
+});

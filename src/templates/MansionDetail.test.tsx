@@ -68,8 +68,8 @@ describe('Mansion Detail', () => {
   });
 
   it.each([
-    [19, /^It lies 14° south of the ecliptic, so the Moon passes well to its north\.$/],
-    [28, /^It lies 26° north of the ecliptic.* just outside its sector/],
+    [19, /^This mansion lies 14° south of the ecliptic, so the Moon passes well to its north\.$/],
+    [28, /^This mansion lies 26° north of the ecliptic.* just outside its sector/],
   ])('explains why the Moon misses the stars of mansion %d', async (index, expectedText) => {
     await renderApp(`/mansions/${index}`);
 
