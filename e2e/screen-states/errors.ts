@@ -3,4 +3,10 @@ import type { ScreenState } from '../support/screen-state';
 export const screenStates: ScreenState[] = [
   { name: 'not-found', path: '/unknown' },
   { name: 'storage-unreadable', path: '/', scenario: { storage: 'unreadable' } },
+  {
+    name: 'storage-unwritable',
+    path: '/settings',
+    scenario: { storage: 'unwritable' },
+    prepareState: (page) => page.getByRole('switch').last().click(),
+  },
 ];
