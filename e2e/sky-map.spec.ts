@@ -160,8 +160,7 @@ test('the map turns with a magnetometer and an accelerometer alone', async ({ pa
 });
 
 test('a layer stays off after a restart', async ({ page }) => {
-  await openApp(page, '/');
-  await page.getByRole('tab', { name: 'Sky Map' }).click();
+  await openApp(page, '/sky-map');
   await page.getByRole('button', { name: 'Layers' }).click();
   await page.getByRole('switch', { name: 'Constellation lines' }).click();
 

@@ -42,7 +42,7 @@ export const screenStates: ScreenState[] = [
     },
   },
   { name: 'sky-map-mansion', path, prepareState: createSelection('thurayya') },
-  { name: 'sky-map-time-moved', path, prepareState: createSelection('al-awwa') },
+  { name: 'sky-map-lost-in-daylight', path, prepareState: createSelection('al-naaim') },
   { name: 'sky-map-constellation', path, prepareState: createSelection('leo') },
   { name: 'sky-map-never-rises', path, prepareState: createSelection('octans') },
   {
@@ -50,10 +50,7 @@ export const screenStates: ScreenState[] = [
     path,
     prepareState: async (page, t) => {
       await selectOnMap(page, t, 'sirius');
-      await page
-        .getByRole('button', { expanded: false })
-        .and(page.locator('[aria-expanded]'))
-        .click();
+      await page.locator('[aria-expanded=false]').click();
     },
   },
   { name: 'sky-map-compass', path, prepareState: followCompass },
@@ -91,7 +88,10 @@ export const screenStates: ScreenState[] = [
     prepareState: async (page, t) => {
       await openDateSheet(page, t);
       await page.getByRole('textbox', { name: t('skyMap.jump.fields.year') }).fill('2200');
-      await page.getByRole('button', { name: t('skyMap.jump.submit') }).click();
+      await page.keyboard.press('Enter');
+      await page.getByRole('alert').waitFor();
+      // A browser ignores selectionColor, so the selection would be blue in red mode.
+      await page.getByRole('heading', { name: t('skyMap.jump.title') }).click();
     },
   },
 ];

@@ -91,9 +91,9 @@ describe('search', () => {
 
     pressButton('Search the sky');
 
-    expect(
-      screen.getByRole('button', { name: /Sirius.*To the southeast, 26° up/ }),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Sirius' })).toHaveTextContent(
+      /To the southeast, 26° up/,
+    );
     expect(screen.queryByText('Sun')).toBeNull();
   });
 });
@@ -143,7 +143,7 @@ describe('the card of a selected object', () => {
     selectObject('octans');
     const { places, activatePlace } = usePlacesStore.getState();
 
-    act(() => activatePlace(places[1].id));
+    await act(async () => activatePlace(places[1].id));
 
     expect(screen.getByText(/^To the south/)).toBeOnTheScreen();
   });

@@ -51,7 +51,7 @@ export function SkyMap() {
 
       <View
         testID="sky-map-viewport"
-        className="pointer-events-none min-h-40 grow"
+        className="min-h-40 grow pointer-events-none"
         onLayout={measureViewport}
       />
       <View
@@ -75,7 +75,7 @@ export function SkyMap() {
         {selection ? (
           <>
             {isTimePanelOpen && <TimePanel />}
-            <SelectionCard selection={selection} />
+            {!(isTimePanelOpen && isShortScreen) && <SelectionCard selection={selection} />}
           </>
         ) : (
           <>

@@ -13,7 +13,7 @@ export function HeaderScrim() {
   const height = useSafeAreaInsets().top + HEIGHT_BELOW_STATUS_BAR;
 
   return (
-    <View className="pointer-events-none absolute inset-x-0 top-0">
+    <View className="absolute inset-x-0 top-0 pointer-events-none">
       <LinearGradient
         colors={[colors.scrim, applyOpacity(colors.canvas, 0.55), applyOpacity(colors.canvas, 0)]}
         locations={[0, 0.6, 1]}

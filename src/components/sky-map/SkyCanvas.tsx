@@ -37,7 +37,7 @@ export function SkyCanvas({ camera, viewport, controlsBox }: SkyCanvasProps) {
   const obstacles = useMemo(() => (controlsBox ? [controlsBox] : []), [controlsBox]);
   const { picture, getLabelTargets } = useSkyPicture({ scene, style, obstacles }, camera.view);
   const headerHeight = viewport?.top ?? 0;
-  const gesture = useMapGestures({ ...camera, frame: scene, headerHeight, getLabelTargets });
+  const gesture = useMapGestures({ ...camera, headerHeight, getLabelTargets });
   useSelectionTracking(scene.highlight, viewport, camera);
 
   return (

@@ -67,7 +67,7 @@ export function toScreenPoint({ zenith, xAxis }: MapView, mapPoint: Point): Poin
   };
 }
 
-export function toMapPoint({ zenith, xAxis, radius }: MapView, screenPoint: Point): Point {
+function toMapPoint({ zenith, xAxis, radius }: MapView, screenPoint: Point): Point {
   'worklet';
   const x = (screenPoint.x - zenith.x) / radius ** 2;
   const y = (screenPoint.y - zenith.y) / radius ** 2;

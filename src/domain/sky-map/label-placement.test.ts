@@ -11,6 +11,7 @@ const CANDIDATE = {
   gap: 6,
   directions: SIDE_DIRECTIONS,
   isOptional: false,
+  canShift: false,
 };
 const RIGHT_BOX = { left: 206, top: 295, right: 246, bottom: 305 };
 const LEFT_BOX = { left: 154, top: 295, right: 194, bottom: 305 };
@@ -33,6 +34,14 @@ describe('placeLabels', () => {
 
   it('stays inside the horizon', () => {
     expect(listBoxes([{ ...CANDIDATE, anchorPoint: { x: 340, y: 300 } }])[0].right).toBe(334);
+  });
+
+  it('shifts a label that may do so in from the edge of the viewport', () => {
+    const narrowView = { ...view, viewport: { ...PHONE_VIEWPORT, right: 240 } };
+
+    const [box] = listBoxes([{ ...CANDIDATE, canShift: true }], { view: narrowView });
+
+    expect(box).toEqual({ ...RIGHT_BOX, left: 196, right: 236 });
   });
 
   it('keeps the side of the previous frame', () => {

@@ -11,8 +11,10 @@ export interface LabelCandidate {
   gap: number;
   /** From `anchorPoint` to the positions to try, best first, in gaps. Zero centres the label. */
   directions: readonly Point[];
-  /** Whether the label is dropped, rather than placed on the mark of another object. */
+  /** An optional label keeps its distance from other stars, and is dropped rather than cover one. */
   isOptional: boolean;
+  /** Whether a position that crosses the edge of the viewport is moved inside it, or rejected. */
+  canShift: boolean;
 }
 
 export interface PlacedLabel {
@@ -35,6 +37,7 @@ const DIAGONAL = Math.SQRT1_2;
 
 /** A name that ends closer than this to another star could be read as that star's. */
 const END_CLEARANCE = 8;
+const EDGE_MARGIN = 4;
 
 const AXIS_DIRECTIONS: readonly Point[] = [
   { x: 1, y: 0 },
@@ -71,6 +74,15 @@ function createLabelBox({ anchorPoint, gap, size }: LabelCandidate, direction: P
     y: anchorPoint.y + direction.y * gap + (getAlignment(direction.y) * size.height) / 2,
   };
   return createBox(center, size.width, size.height);
+}
+
+function shiftInside({ left, top, right, bottom }: Box, bounds: Box): Box {
+  'worklet';
+  const x = Math.max(0, bounds.left - left) + Math.min(0, bounds.right - right);
+  const y = Math.max(0, bounds.top - top) + Math.min(0, bounds.bottom - bottom);
+  const shiftX = x + Math.sign(x) * EDGE_MARGIN;
+  const shiftY = y + Math.sign(y) * EDGE_MARGIN;
+  return { left: left + shiftX, top: top + shiftY, right: right + shiftX, bottom: bottom + shiftY };
 }
 
 /** Extends the ends of a label that are not beside its own object. */
@@ -114,7 +126,7 @@ function findPlacement(
   { view, marks, previousLabels }: PlacementConstraints,
 ): PlacedLabel | null {
   'worklet';
-  const { labelIndex, directions } = candidate;
+  const { labelIndex, directions, isOptional, canShift } = candidate;
   const previousLabel = previousLabels.find((label) => label.labelIndex === labelIndex);
   const firstIndex = previousLabel?.directionIndex ?? 0;
   let nearMark: PlacedLabel | null = null;
@@ -123,14 +135,19 @@ function findPlacement(
   for (let attempt = 0; attempt < directions.length; attempt++) {
     const directionIndex = (firstIndex + attempt) % directions.length;
     const direction = directions[directionIndex]!;
-    const box = createLabelBox(candidate, direction);
+    const idealBox = createLabelBox(candidate, direction);
+    const box = canShift ? shiftInside(idealBox, view.viewport) : idealBox;
     if (!isOnVisibleSky(box, view) || overlapsAny(box, occupiedBoxes)) continue;
     const placement = { labelIndex, directionIndex, box };
-    if (overlapsAny(box, marks)) onMark = onMark ?? placement;
-    else if (overlapsAny(extendFreeEnds(box, direction), marks)) nearMark = nearMark ?? placement;
-    else return placement;
+    if (overlapsAny(box, marks)) {
+      onMark = onMark ?? placement;
+    } else if (isOptional && overlapsAny(extendFreeEnds(box, direction), marks)) {
+      nearMark = nearMark ?? placement;
+    } else {
+      return placement;
+    }
   }
-  return nearMark ?? (candidate.isOptional ? null : onMark);
+  return nearMark ?? (isOptional ? null : onMark);
 }
 
 /** Places `candidates` in order, upright and inside the horizon. One that has no room is dropped. */

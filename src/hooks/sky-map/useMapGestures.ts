@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -7,13 +7,15 @@ import type { MapView } from '@/domain/sky-map/camera';
 import type { LabelTarget } from '@/domain/sky-map/hit-test';
 import { findTappedObject } from '@/domain/sky-map/hit-test';
 import type { Point } from '@/domain/sky-map/plane';
-import type { SkyFrame } from '@/domain/sky-map/sky-frame';
+import { computeSkyFrame } from '@/domain/sky-map/sky-frame';
+import { useSkyMapStore } from '@/stores/sky-map.store';
 
+import { useNow } from '../useNow';
+import { useViewpoint } from '../useViewpoint';
 import type { MapCamera } from './useMapCamera';
 import { useOpenMapObject } from './useOpenMapObject';
 
 interface GestureOptions extends Pick<MapCamera, 'view' | 'applyChange'> {
-  frame: SkyFrame;
   headerHeight: number;
   /** A worklet. */
   getLabelTargets: () => LabelTarget[];
@@ -46,20 +48,19 @@ function createCameraGesture(applyChange: MapCamera['applyChange']) {
 
 /** Pan, pinch and rotation move the camera on the UI thread; a tap opens what it lands on. */
 export function useMapGestures(options: GestureOptions) {
-  const { view, applyChange, frame, headerHeight, getLabelTargets } = options;
+  const { view, applyChange, headerHeight, getLabelTargets } = options;
   const openObject = useOpenMapObject();
-  // A ref keeps the gestures from being rebuilt at each step of the time slider.
-  const frameRef = useRef(frame);
-  useEffect(() => {
-    frameRef.current = frame;
-  }, [frame]);
+  const nowMs = useNow();
+  const { observer } = useViewpoint();
 
+  // It computes its own frame, so that no step of the time slider rebuilds the gestures.
   const openTappedObject = useCallback(
     (tapPoint: Point, tapView: MapView, labelTargets: LabelTarget[]) => {
-      const object = findTappedObject(tapPoint, frameRef.current, tapView, labelTargets);
+      const frame = computeSkyFrame(useSkyMapStore.getState().fixedInstantMs ?? nowMs, observer);
+      const object = findTappedObject(tapPoint, frame, tapView, labelTargets);
       if (object) openObject(object);
     },
-    [openObject],
+    [nowMs, observer, openObject],
   );
 
   return useMemo(() => {

@@ -1,4 +1,3 @@
-import type { MapView } from '@/domain/sky-map/camera';
 import { toScreenPoint } from '@/domain/sky-map/camera';
 import { getReticleRadius } from '@/domain/sky-map/highlight';
 import type {
@@ -30,6 +29,10 @@ const MARK_PADDING = 2;
 /** A larger reticle has room for its stars' names inside it. */
 const MAX_TIGHT_RETICLE_RADIUS = 36;
 
+/** Southwards from the ecliptic, in half widths of the band. */
+const SECTOR_OFFSETS = [1, -1];
+const SELECTED_SECTOR_OFFSETS = [1, 1.2, -1, -1.2, 0];
+
 /** Returns the map point of the label's object, or null when that is not drawn. */
 function findAnchorPoint(label: MapLabel, scene: SkyScene, detailZoom: number): Point | null {
   'worklet';
@@ -49,17 +52,15 @@ function findAnchorPoint(label: MapLabel, scene: SkyScene, detailZoom: number): 
   }
 }
 
-/** A mansion's name stands beside the band: to the south of its sector, or else to the north. */
+/** A mansion's name stands south or north of its sector, never by a neighbouring one. */
 function getSectorSpacing(label: MapLabel, anchorPoint: Point, { scene, view }: LabelLayoutInput) {
   'worklet';
   const edgePoint = toScreenPoint(view, getPoint(scene.mansionBand!.sectorEdges, label.pointIndex));
   const halfWidth = getDistance(anchorPoint, edgePoint);
   const x = (edgePoint.x - anchorPoint.x) / halfWidth;
   const y = (edgePoint.y - anchorPoint.y) / halfWidth;
-  const directions = [
-    { x, y },
-    { x: -x, y: -y },
-  ].concat(label.emphasis === 'selected' ? SIDE_DIRECTIONS.concat({ x: 0, y: 0 }) : []);
+  const offsets = label.emphasis === 'selected' ? SELECTED_SECTOR_OFFSETS : SECTOR_OFFSETS;
+  const directions = offsets.map((offset) => ({ x: offset * x, y: offset * y }));
   return { gap: halfWidth + 2, directions };
 }
 
@@ -107,8 +108,9 @@ function listCandidates(input: LabelLayoutInput, reticleBox: Box | null): LabelC
             directions: isFigure ? FIGURE_DIRECTIONS : SIDE_DIRECTIONS,
           };
     const isOptional = (isFigure || label.anchor === 'star') && label.emphasis !== 'selected';
+    const canShift = label.emphasis === 'selected';
     const size = measureLabel(labelIndex);
-    candidates.push({ labelIndex, size, anchorPoint, gap, directions, isOptional });
+    candidates.push({ labelIndex, size, anchorPoint, gap, directions, isOptional, canShift });
   }
   return candidates;
 }
