@@ -174,6 +174,12 @@ describe('check by the Sun', () => {
     expect(screen.getByText(/below the horizon\.\s+.* tomorrow at 16:5\d\./)).toBeOnTheScreen();
   });
 
+  it('gives no direction while the Sun is near the zenith', async () => {
+    await renderQibla({ now: '2027-06-21T11:55+03:00' });
+
+    expect(screen.getByText(/^The Sun is too high to show a direction\./)).toBeOnTheScreen();
+  });
+
   it('says to return by day when nothing lines up tomorrow', async () => {
     await renderQibla({ places: ['london'], now: '2027-01-18T21:00Z' });
 
@@ -187,6 +193,22 @@ describe('check by the Sun', () => {
     await addActivePlace({ lat: -1.29, lon: 36.82, timeZone: 'Africa/Nairobi' });
 
     expect(screen.getByText(/Shadows point to the Qibla today at 12:5\d\./)).toBeOnTheScreen();
+  });
+});
+
+describe('the warning that the exact position matters', () => {
+  it.each([
+    ['the listed city of Makkah', true, 'search', 21.4266, 39.8256],
+    ['the listed city of Jeddah', true, 'search', 21.49, 39.186],
+    ['the listed city of Madinah', false, 'search', 24.469, 39.614],
+    ['a GPS fix in Makkah', true, 'gps', 21.41, 39.87],
+    ['a GPS fix in Jeddah', false, 'gps', 21.49, 39.186],
+  ] as const)('shows for %s: %s', async (_description, isWarningExpected, source, lat, lon) => {
+    await renderQibla();
+
+    await addActivePlace({ lat, lon, source });
+
+    expect(screen.queryByText('Your exact position matters here') !== null).toBe(isWarningExpected);
   });
 });
 

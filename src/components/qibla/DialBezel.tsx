@@ -14,7 +14,7 @@ const HALO_STOPS = [
   { offset: 1, opacity: 0 },
 ];
 
-/** The housing, which does not turn. Its rim lights up when `isAligned`. */
+/** The background layer, which does not rotate. Its rim is highlighted when `isAligned`. */
 export function DialBezel({ size, isAligned }: { size: number; isAligned: boolean }) {
   const { colors, adaptColor } = useTheme();
   const bezelId = useSvgId();

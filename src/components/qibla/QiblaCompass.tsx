@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Place } from '@/domain/places/place';
 import { toObserver } from '@/domain/places/place';
+import { isBearingPositionSensitive } from '@/domain/qibla/qibla';
 import { calculateSunCheck } from '@/domain/qibla/sun-check';
 import type { Heading } from '@/hooks/useHeading';
 import { useNow } from '@/hooks/useNow';
@@ -12,6 +13,7 @@ import { useQiblaAlignment } from '@/hooks/useQiblaAlignment';
 
 import { InlineNotice } from '../InlineNotice';
 import { CalibrationNotice } from './CalibrationNotice';
+import { NearKaabaNotice } from './NearKaabaNotice';
 import { QiblaDial } from './QiblaDial';
 import { QiblaMetrics } from './QiblaMetrics';
 import { SunCheckNotice } from './SunCheckNotice';
@@ -42,8 +44,9 @@ export function QiblaCompass({ place, bearingDeg, distanceKm, heading }: QiblaCo
   const nowMs = useNow();
   const dialSize = useDialSize();
   const isAligned = useQiblaAlignment(heading, bearingDeg);
-  // A short screen has room for either the metrics or the calibration prompt without scrolling.
-  const isNoticeFirst = heading.isAccuracyLow && dialSize === MIN_DIAL_SIZE;
+  const isNearKaaba = isBearingPositionSensitive(distanceKm, place.source);
+  // A short screen has room for either the metrics or a warning without scrolling.
+  const isNoticeFirst = (heading.isAccuracyLow || isNearKaaba) && dialSize === MIN_DIAL_SIZE;
   const sunCheck = useMemo(
     () => calculateSunCheck(toObserver(place), bearingDeg, nowMs, place.timeZone),
     [place, bearingDeg, nowMs],
@@ -61,7 +64,7 @@ export function QiblaCompass({ place, bearingDeg, distanceKm, heading }: QiblaCo
         <QiblaDial
           size={dialSize}
           bearingDeg={bearingDeg}
-          sunAzimuthDeg={sunCheck.position?.sunAzimuthDeg ?? null}
+          sunAzimuthDeg={sunCheck.position.kind === 'azimuth' ? sunCheck.position.azimuthDeg : null}
           headingDeg={heading.headingDeg}
           status={heading.status}
           isAligned={isAligned && !heading.isAccuracyLow}
@@ -71,6 +74,7 @@ export function QiblaCompass({ place, bearingDeg, distanceKm, heading }: QiblaCo
         <QiblaMetrics placeName={place.name} bearingDeg={bearingDeg} distanceKm={distanceKm} />
         <View className="gap-2 p-3">
           {heading.isAccuracyLow && <CalibrationNotice />}
+          {isNearKaaba && <NearKaabaNotice />}
           {heading.isApproximate && (
             <InlineNotice
               icon="magnet"

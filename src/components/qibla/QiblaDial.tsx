@@ -17,7 +17,7 @@ import { DialLabels } from './DialLabels';
 import { DialLayer } from './DialLayer';
 import { TurnSector } from './TurnSector';
 
-/** Until there is a heading, the needle points nowhere in particular. */
+/** Until the first heading arrives, the dial's rotation is arbitrary. */
 const WAITING_OPACITY = 0.35;
 
 interface QiblaDialProps {

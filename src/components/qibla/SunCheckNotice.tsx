@@ -16,7 +16,7 @@ export function SunCheckNotice({ sunCheck, timeZone }: { sunCheck: SunCheck; tim
   const { position, nextAlignment } = sunCheck;
 
   function describePosition(): string {
-    if (!position) return t('qibla.sun.position.down');
+    if (position.kind !== 'azimuth') return t(`qibla.sun.position.${position.kind}`);
     const { direction, angleDeg } = position.turn;
     if (Math.round(angleDeg) === 0) return t('qibla.sun.position.ahead');
     return t(`qibla.sun.position.${direction}`, { angle: formatDegrees(angleDeg) });
@@ -28,7 +28,7 @@ export function SunCheckNotice({ sunCheck, timeZone }: { sunCheck: SunCheck; tim
     sentences.push(
       t(`qibla.sun.alignment.${kind}.${day}`, { time: formatTime(instantMs, timeZone) }),
     );
-  } else if (!position) {
+  } else if (position.kind === 'down') {
     sentences.push(t('qibla.sun.returnByDay'));
   }
 

@@ -18,6 +18,5 @@ export function calculateTurn(fromDeg: number, toDeg: number): Turn {
 
 /** Applies hysteresis, so that sensor noise at the threshold does not toggle the state. */
 export function isAligned(turn: Turn, wasAligned: boolean): boolean {
-  'worklet';
   return turn.angleDeg <= (wasAligned ? RELEASE_THRESHOLD_DEG : ALIGN_THRESHOLD_DEG);
 }

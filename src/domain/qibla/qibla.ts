@@ -1,3 +1,4 @@
+import type { Place } from '../places/place';
 import type { GeographicPoint } from './great-circle';
 import { calculateBearingDeg, calculateDistanceKm } from './great-circle';
 
@@ -19,6 +20,20 @@ const SINGULARITIES: (GeographicPoint & { kind: SingularityKind })[] = [
 
 /** Inside this radius, a position error of a few metres turns the bearing by several degrees. */
 const SINGULARITY_RADIUS_KM = 0.1;
+
+/**
+ * A user can be 10 km from the centre of a listed city, or 500 m from saved coordinates. Inside
+ * these distances from the Kaaba, that displacement turns the bearing by about 3° or more.
+ */
+const POSITION_SENSITIVE_RADII_KM: Record<Place['source'], number> = {
+  search: 200,
+  gps: 10,
+  manual: 10,
+};
+
+export function isBearingPositionSensitive(distanceKm: number, source: Place['source']): boolean {
+  return distanceKm < POSITION_SENSITIVE_RADII_KM[source];
+}
 
 export function calculateQibla(point: GeographicPoint): Qibla {
   const distanceKm = calculateDistanceKm(point, KAABA);

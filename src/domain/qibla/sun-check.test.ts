@@ -1,50 +1,67 @@
-import { parseIsoDate } from '../time/civil-date';
-import { getDayInterval } from '../time/time-zone';
 import { MS_PER_MINUTE } from '../time/units';
 import { calculateQibla } from './qibla';
-import { findSunAlignment, locateQiblaFromSun } from './sun-check';
+import { calculateSunCheck } from './sun-check';
 
-const LONDON = { latitudeDeg: 51.5, longitudeDeg: -0.1, elevationM: 0 };
-const HONOLULU = { latitudeDeg: 21.3, longitudeDeg: -157.86, elevationM: 0 };
-const TROMSO = { latitudeDeg: 69.65, longitudeDeg: 18.96, elevationM: 0 };
+const HONOLULU = { latitudeDeg: 21.3, longitudeDeg: -157.86, timeZone: 'Pacific/Honolulu' };
+const LONDON = { latitudeDeg: 51.5, longitudeDeg: -0.1, timeZone: 'Europe/London' };
+const RIYADH = { latitudeDeg: 24.7, longitudeDeg: 46.7, timeZone: 'Asia/Riyadh' };
+const TROMSO = { latitudeDeg: 69.65, longitudeDeg: 18.96, timeZone: 'Europe/Oslo' };
 
-const findAlignment = (observer, isoDate, timeZone) =>
-  findSunAlignment(
-    observer,
-    calculateQibla(observer).bearingDeg,
-    getDayInterval(parseIsoDate(isoDate), timeZone),
+function calculateCheckAt({ timeZone, ...point }, isoInstant) {
+  const { bearingDeg } = calculateQibla(point);
+  return calculateSunCheck(
+    { ...point, elevationM: 0 },
+    bearingDeg,
+    Date.parse(isoInstant),
+    timeZone,
   );
+}
 
 const calculateErrorMinutes = (alignment, expected) =>
   Math.abs(alignment.instantMs - Date.parse(expected)) / MS_PER_MINUTE;
 
-describe('locateQiblaFromSun', () => {
+describe('position', () => {
   it("puts London's Qibla 61° to the left of the Sun at transit", () => {
-    expect(locateQiblaFromSun(LONDON, 119, Date.parse('2027-04-15T12:00:30Z'))).toEqual({
-      sunAzimuthDeg: expect.closeTo(180, 0),
+    expect(calculateCheckAt(LONDON, '2027-04-15T12:00:30Z').position).toEqual({
+      kind: 'azimuth',
+      azimuthDeg: expect.closeTo(180, 0),
       turn: { direction: 'left', angleDeg: expect.closeTo(61, 0) },
     });
   });
 
-  it('returns null at night', () => {
-    expect(locateQiblaFromSun(LONDON, 119, Date.parse('2027-04-15T23:00Z'))).toBeNull();
+  it.each([
+    ['17:49', 'azimuth'],
+    ['17:51', 'down'],
+  ])('at %s, with Maghrib at 17:51, has the kind %s', (time, expectedKind) => {
+    expect(calculateCheckAt(RIYADH, `2027-02-20T${time}+03:00`).position.kind).toBe(expectedKind);
+  });
+
+  it('has no azimuth while the Sun is near the zenith', () => {
+    expect(calculateCheckAt(RIYADH, '2027-06-21T11:55+03:00').position).toEqual({
+      kind: 'overhead',
+    });
   });
 });
 
-describe('findSunAlignment', () => {
-  it('finds the moment at which the Sun passes over the Kaaba on 28 May', () => {
-    const alignment = findAlignment(LONDON, '2027-05-28', 'Europe/London');
-    expect(alignment.kind).toBe('sun');
-    expect(calculateErrorMinutes(alignment, '2027-05-28T09:18Z')).toBeLessThan(1);
+describe('nextAlignment', () => {
+  it('is the instant at which the Sun passes over the Kaaba on 28 May', () => {
+    const { nextAlignment } = calculateCheckAt(LONDON, '2027-05-28T00:00Z');
+    expect(nextAlignment).toMatchObject({ kind: 'sun', day: 'today' });
+    expect(calculateErrorMinutes(nextAlignment, '2027-05-28T09:18Z')).toBeLessThan(1);
   });
 
   it('uses the shadow when the Sun passes over the antipode on 13 January', () => {
-    const alignment = findAlignment(HONOLULU, '2027-01-13', 'Pacific/Honolulu');
-    expect(alignment.kind).toBe('shadow');
-    expect(calculateErrorMinutes(alignment, '2027-01-13T21:29Z')).toBeLessThan(1);
+    const { nextAlignment } = calculateCheckAt(HONOLULU, '2027-01-13T00:00-10:00');
+    expect(nextAlignment).toMatchObject({ kind: 'shadow', day: 'today' });
+    expect(calculateErrorMinutes(nextAlignment, '2027-01-13T21:29Z')).toBeLessThan(1);
   });
 
-  it('returns null in polar night', () => {
-    expect(findAlignment(TROMSO, '2027-12-21', 'Europe/Oslo')).toBeNull();
+  it('omits a crossing near the zenith', () => {
+    // At the solstice the Sun crosses Riyadh's Qibla at an altitude of 87°.
+    expect(calculateCheckAt(RIYADH, '2027-06-21T09:00+03:00').nextAlignment?.kind).not.toBe('sun');
+  });
+
+  it('is null in polar night', () => {
+    expect(calculateCheckAt(TROMSO, '2027-12-21T00:00+01:00').nextAlignment).toBeNull();
   });
 });

@@ -3,60 +3,60 @@ import { normalizeDegrees } from '../astronomy/angles';
 import { findAzimuthCrossingsMs } from '../astronomy/events';
 import type { Observer } from '../astronomy/observer';
 import { computePosition } from '../astronomy/positions';
+import { STANDARD_HORIZON_DEG } from '../prayer/solar-events';
 import { addDays } from '../time/civil-date';
 import { getDayInterval, toCivilDate } from '../time/time-zone';
 import type { TimeInterval } from '../time/units';
 import type { Turn } from './alignment';
 import { calculateTurn } from './alignment';
 
-export interface QiblaFromSun {
-  sunAzimuthDeg: number;
-  /** From facing the Sun to facing the Qibla. */
-  turn: Turn;
-}
+/** `turn` is from facing the Sun to facing the Qibla. */
+type SunPosition =
+  { kind: 'azimuth'; azimuthDeg: number; turn: Turn } | { kind: 'down' | 'overhead' };
 
-export interface SunAlignment {
-  /** `sun`: the Sun stands over the Qibla. `shadow`: it is opposite, so shadows point there. */
+interface SunAlignment {
+  /** `sun`: the Sun is at the Qibla's azimuth. `shadow`: it is opposite, so shadows point there. */
   kind: 'sun' | 'shadow';
   instantMs: number;
 }
 
 export interface SunCheck {
-  position: QiblaFromSun | null;
+  position: SunPosition;
   nextAlignment: (SunAlignment & { day: 'today' | 'tomorrow' }) | null;
 }
 
-/** Returns null while the Sun is below the horizon. */
-export function locateQiblaFromSun(
-  observer: Observer,
-  bearingDeg: number,
-  nowMs: number,
-): QiblaFromSun | null {
+/** Above this altitude the azimuth changes by degrees per minute, and shadows are too short. */
+const MAX_ALTITUDE_DEG = 85;
+
+function calculateSunPosition(observer: Observer, bearingDeg: number, nowMs: number): SunPosition {
   const { altitudeDeg, azimuthDeg } = computePosition('sun', nowMs, observer);
-  if (altitudeDeg <= 0) return null;
-  return { sunAzimuthDeg: azimuthDeg, turn: calculateTurn(azimuthDeg, bearingDeg) };
+  if (altitudeDeg <= STANDARD_HORIZON_DEG) return { kind: 'down' };
+  if (altitudeDeg >= MAX_ALTITUDE_DEG) return { kind: 'overhead' };
+  return { kind: 'azimuth', azimuthDeg, turn: calculateTurn(azimuthDeg, bearingDeg) };
 }
 
-function findDaytimeCrossingMs(
+/** Returns the first crossing with the whole disc above the horizon and below `MAX_ALTITUDE_DEG`. */
+function findObservableCrossingMs(
   observer: Observer,
   azimuthDeg: number,
   interval: TimeInterval,
 ): number | undefined {
-  return findAzimuthCrossingsMs('sun', azimuthDeg, interval, observer).find(
-    (instantMs) => computePosition('sun', instantMs, observer).altitudeDeg > 0,
-  );
+  return findAzimuthCrossingsMs('sun', azimuthDeg, interval, observer).find((instantMs) => {
+    const { altitudeDeg } = computePosition('sun', instantMs, observer);
+    return altitudeDeg > 0 && altitudeDeg < MAX_ALTITUDE_DEG;
+  });
 }
 
 /** Returns when the Sun, or failing that its shadow, lines up with the Qibla during daylight. */
-export function findSunAlignment(
+function findSunAlignment(
   observer: Observer,
   bearingDeg: number,
   interval: TimeInterval,
 ): SunAlignment | null {
-  const sunMs = findDaytimeCrossingMs(observer, bearingDeg, interval);
+  const sunMs = findObservableCrossingMs(observer, bearingDeg, interval);
   if (sunMs !== undefined) return { kind: 'sun', instantMs: sunMs };
 
-  const shadowMs = findDaytimeCrossingMs(observer, normalizeDegrees(bearingDeg + 180), interval);
+  const shadowMs = findObservableCrossingMs(observer, normalizeDegrees(bearingDeg + 180), interval);
   return shadowMs === undefined ? null : { kind: 'shadow', instantMs: shadowMs };
 }
 
@@ -67,7 +67,7 @@ export function calculateSunCheck(
   nowMs: number,
   timeZone: string,
 ): SunCheck {
-  const position = locateQiblaFromSun(observer, bearingDeg, nowMs);
+  const position = calculateSunPosition(observer, bearingDeg, nowMs);
   const tomorrow = getDayInterval(addDays(toCivilDate(nowMs, timeZone), 1), timeZone);
   const restOfToday = { startMs: nowMs, endMs: tomorrow.startMs };
 
