@@ -172,6 +172,13 @@ describe('high latitudes', () => {
     expect(screen.getAllByText('Adjusted')).toHaveLength(2);
   });
 
+  it('explains tomorrow’s adjusted Fajr when none of today’s times is adjusted', async () => {
+    await renderApp('/', { places: ['london'], method: 'MWL', now: '2027-05-06T23:30+01:00' });
+
+    expect(screen.getAllByText('Adjusted')).toHaveLength(1);
+    expect(screen.getByText(/high-latitude rule/)).toBeOnTheScreen();
+  });
+
   it('shows six labelled estimates under the midnight sun', async () => {
     await renderApp('/', { method: 'MWL', now: '2020-06-21T10:00Z' });
 
@@ -251,6 +258,18 @@ test.each([
 
   expect(getPrayerTime('maghrib')).toHaveTextContent(expectedTime);
 });
+
+test.each([
+  ['17:49', 'above'],
+  ['17:51', 'below'],
+])(
+  'at %s, with Maghrib at 17:51, the Sun is described as %s the horizon',
+  async (time, expectedSide) => {
+    await renderApp('/', { now: `2027-02-20T${time}+03:00` });
+
+    expect(screen.getByLabelText(new RegExp(`${expectedSide} the horizon`))).toBeOnTheScreen();
+  },
+);
 
 test('a bell turns its prayer’s notification on', async () => {
   await renderApp('/');

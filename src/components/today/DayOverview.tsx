@@ -103,7 +103,7 @@ export function DayOverview({ place }: { place: Place }) {
             )}
             <ClockNote place={place} nowMs={nowMs} />
             <PrayerList rows={rows} timeZone={place.timeZone} />
-            <HighLatitudeNote day={day} />
+            <HighLatitudeNote schedule={schedule} />
           </View>
           <View onLayout={handleFooterLayout}>
             <MoonMansionRow nowMs={nowMs} timeZone={place.timeZone} />

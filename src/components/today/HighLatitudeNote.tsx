@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import type { PrayerDay } from '@/domain/prayer/prayer-times';
 import { POLAR_FALLBACK_LATITUDE_DEG } from '@/domain/prayer/prayer-times';
 import { useFormatter } from '@/hooks/useFormatter';
+import type { PrayerSchedule } from '@/hooks/usePrayerSchedule';
 
 import { InlineNotice } from '../InlineNotice';
 import { TimetableNote } from './TimetableNote';
 
 /** Explains the times that are marked as adjusted, if there are any. */
-export function HighLatitudeNote({ day }: { day: PrayerDay }) {
+export function HighLatitudeNote({ schedule }: { schedule: PrayerSchedule }) {
   const { t } = useTranslation();
   const { formatDegrees } = useFormatter();
 
-  if (day.isPolarEstimate) {
+  if (schedule.day.isPolarEstimate) {
     return (
       <InlineNotice
         tone="info"
@@ -23,6 +23,6 @@ export function HighLatitudeNote({ day }: { day: PrayerDay }) {
       />
     );
   }
-  if (!Object.values(day.isAdjusted).includes(true)) return null;
+  if (!schedule.rows.some((row) => row.isAdjusted)) return null;
   return <TimetableNote icon="theme-light-dark" text={t('today.adjustedNote')} />;
 }

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, Defs, LinearGradient, Polyline, Stop, Svg } from 'react-native-svg';
 
+import { STANDARD_HORIZON_DEG } from '@/domain/prayer/solar-events';
 import type { TimetableRow } from '@/domain/prayer/timetable-rows';
 import type { Point } from '@/domain/sky-map/plane';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -16,9 +17,6 @@ import type { SunPathGeometry } from './sun-path-geometry';
 import { SunPathLabels } from './SunPathLabels';
 
 const SUN_DISC_COLOR = '#FFFDF4';
-
-/** The altitude of the Sun's centre when its upper limb touches the horizon. */
-const SUNRISE_ALTITUDE_DEG = -0.83;
 
 function formatPoints(points: Point[]): string {
   return points.map(({ x, y }) => formatPoint(x, y)).join(' ');
@@ -73,9 +71,10 @@ export function SunPath({ geometry, schedule, sun, sunAltitudeDeg }: SunPathProp
     stroke: `url(#${gradientId})`,
     strokeLinejoin: 'round',
   } as const;
-  const label = t(sunAltitudeDeg < 0 ? 'today.sunPath.below' : 'today.sunPath.above', {
-    altitude: formatDegrees(Math.abs(sunAltitudeDeg)),
-  });
+  const isSunUp = sunAltitudeDeg > STANDARD_HORIZON_DEG;
+  const label = isSunUp
+    ? t('today.sunPath.above', { altitude: formatDegrees(Math.max(0, sunAltitudeDeg)) })
+    : t('today.sunPath.below', { altitude: formatDegrees(-sunAltitudeDeg) });
 
   return (
     <Drawing width={width} height={height} label={label}>
@@ -103,7 +102,7 @@ export function SunPath({ geometry, schedule, sun, sunAltitudeDeg }: SunPathProp
             strokeOpacity={0.9}
           />
         )}
-        {isSunInFrame && <SunDisc {...sun} isUp={sunAltitudeDeg > SUNRISE_ALTITUDE_DEG} />}
+        {isSunInFrame && <SunDisc {...sun} isUp={isSunUp} />}
         {schedule.rows.map(({ name, status }) => (
           <PrayerMark key={name} {...marks[name]} status={status} />
         ))}

@@ -11,7 +11,7 @@ import { estimateTextSize } from '../graphics/estimate-text-size';
 import type { SunPathGeometry } from './sun-path-geometry';
 import { layOutSunPathLabels } from './sun-path-labels';
 
-/** White text is lost in the Sun's glow within this distance. */
+/** Within this distance of the Sun, white text has too little contrast. */
 const GLARE_RADIUS = 56;
 
 interface SunPathLabelsProps {

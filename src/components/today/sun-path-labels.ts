@@ -6,7 +6,7 @@ import { getDiscBox, listPolylineSegments } from '@/domain/star-chart/shapes';
 
 import type { SunPathGeometry } from './sun-path-geometry';
 
-export interface SunPathLabel {
+interface SunPathLabel {
   name: PrayerName;
   size: Size;
   position: LabelPosition;

@@ -1,16 +1,9 @@
+import { createDeclaration } from '../../../tests/feed-rows';
 import { findAdjustmentOverride } from './adjustment-override';
 import { createHijriCalendar } from './hijri-calendar';
 
 /** Umm al-Qura starts Sha‘ban 1448 on 2027-01-09 and Ramadan 30 days later. */
-const RAMADAN_DECLARATION = {
-  id: 'sa-1448-09',
-  region: 'SA',
-  hijriYear: 1448,
-  hijriMonth: 9,
-  gregorianStart: '2027-02-08',
-  status: 'declared',
-  updatedAt: new Date(0),
-};
+const RAMADAN_DECLARATION = createDeclaration({ hijriMonth: 9, gregorianStart: '2027-02-08' });
 
 const createCalendar = (hijriAdjustDays) =>
   createHijriCalendar({ declarations: [RAMADAN_DECLARATION], countryCode: 'SA', hijriAdjustDays });

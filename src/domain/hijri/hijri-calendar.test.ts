@@ -143,13 +143,18 @@ describe('a declaration', () => {
     ).toBe('1447-9-2');
   });
 
-  it('of MA applies to EH only while EH has none', () => {
+  it('of MA applies to EH while EH has none', () => {
     const declarations = [{ ...LATE_RAMADAN, region: 'MA' }];
     expect(formatHijriDate('2026-02-19', createCalendar(declarations, { countryCode: 'EH' }))).toBe(
       '1447-9-1 official',
     );
+  });
 
-    declarations.push(createDeclaration(1447, 9, '2026-02-18', { region: 'EH' }));
+  it('of MA does not apply to EH once EH has one', () => {
+    const declarations = [
+      { ...LATE_RAMADAN, region: 'MA' },
+      createDeclaration(1447, 9, '2026-02-18', { region: 'EH' }),
+    ];
     expect(formatHijriDate('2026-02-19', createCalendar(declarations, { countryCode: 'EH' }))).toBe(
       '1447-9-2 official',
     );
@@ -161,7 +166,7 @@ describe('a declaration', () => {
     expect(formatHijriDate('2026-03-19', calendar)).toBe('1447-10-1 official');
   });
 
-  it('gives way to a more recent row for the same month', () => {
+  it('is superseded by a more recent row for the same month', () => {
     const correction = createDeclaration(1447, 9, '2026-02-18', {
       updatedAt: new Date('2026-02-17T20:00:00Z'),
     });

@@ -4,7 +4,7 @@ import type { AsrSchool, MethodId } from './prayer-settings';
  * How well a method is known to reproduce a country's timetables: `fitted` to hundreds of
  * official days, `provisional` from at most a few weeks in one city, or `unverified`.
  */
-export type Evidence = 'fitted' | 'provisional' | 'unverified';
+type Evidence = 'fitted' | 'provisional' | 'unverified';
 
 export interface MethodSuggestion {
   method: MethodId;

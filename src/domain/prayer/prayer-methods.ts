@@ -4,7 +4,7 @@ import type { SunEpoch } from './solar-day';
 import { STANDARD_HORIZON_DEG } from './solar-events';
 
 /** Isha is either a depression of the Sun or a number of minutes after Maghrib. */
-export type IshaRule =
+type IshaRule =
   | { kind: 'angle'; angleDeg: number }
   | { kind: 'interval'; minutes: number; ramadanMinutes: number };
 

@@ -13,7 +13,7 @@ describe('getUtcOffsetMinutes', () => {
     ['Iran without summer time', 'Asia/Tehran', '2027-06-21T12:00Z', 210],
     ['Egypt in summer time', 'Africa/Cairo', '2027-04-30T12:00Z', 180],
     ['London in summer a century ahead', 'Europe/London', '2126-07-01T12:00Z', 60],
-  ])('knows %s', (_description, timeZone, instant, expectedMinutes) => {
+  ])('returns the offset of %s', (_description, timeZone, instant, expectedMinutes) => {
     expect(getUtcOffsetMinutes(Date.parse(instant), timeZone)).toBe(expectedMinutes);
   });
 
