@@ -6,7 +6,7 @@ export const ERROR_DIAGNOSTIC: Diagnostic = {
   platform: 'ios',
   osVersion: '18.2',
   errorType: 'TypeError',
-  stackFrames: ['drawStars (main.jsbundle:1:2048)'],
+  stackFrames: ['drawStars@1:2048'],
 };
 
 export const DURATION_DIAGNOSTIC: Diagnostic = {
@@ -14,6 +14,6 @@ export const DURATION_DIAGNOSTIC: Diagnostic = {
   appVersion: '1.0.0',
   platform: 'android',
   osVersion: '34',
-  name: 'appStart',
+  name: 'launch',
   durationMs: 412.5,
 };

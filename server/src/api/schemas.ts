@@ -129,7 +129,7 @@ const durationDiagnosticSchema = z
   .strictObject({
     kind: z.literal('duration'),
     ...diagnosticContextShape,
-    name: identifierSchema.meta({ example: 'appStart' }),
+    name: identifierSchema.meta({ example: 'launch' }),
     durationMs: z.number().min(0).max(3_600_000),
   })
   .meta({ id: 'DurationDiagnostic' });

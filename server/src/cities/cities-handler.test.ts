@@ -57,6 +57,7 @@ it.each([
   ['Tanta', 'Tanta', 'EG'],
   ['sanliurfa', 'Şanlıurfa', 'TR'],
   ['El Jadida', 'El Jadida', 'MA'],
+  ['Frankfurt Oder', 'Frankfurt (Oder)', 'DE'],
 ])('ranks first for %s the city %s in %s', async (query, name, country) => {
   expect((await searchCities(query))[0]).toMatchObject({ name, country });
 });
@@ -105,14 +106,20 @@ describe('input', () => {
   );
 });
 
-it('compresses a long response and keeps it out of shared caches', async () => {
+it('compresses a long response', async () => {
   const { client } = await startTestServer(databaseUrl);
 
-  await client
-    .get('/cities?q=ma')
-    .expect('Content-Encoding', 'gzip')
-    .expect('Cache-Control', /private/);
+  await client.get('/cities?q=ma').expect('Content-Encoding', 'gzip');
 });
+
+it.each(['q=Cairo', 'q=%25', 'q=a&q=b'])(
+  'forbids every cache to store the response to %s',
+  async (queryString) => {
+    const { client } = await startTestServer(databaseUrl);
+
+    await client.get(`/cities?${queryString}`).expect('Cache-Control', 'no-store');
+  },
+);
 
 it('searches through indexes only', async () => {
   const queries: { text: string; values: unknown[] }[] = [];

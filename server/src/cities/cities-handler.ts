@@ -5,8 +5,8 @@ import type { Database } from '../db/database.js';
 import { parseRequest } from '../http/parse-request.js';
 import { createCitySearch } from './city-search.js';
 
-/** Private, so that no shared cache stores the search text. */
-const CACHE_CONTROL = 'private, max-age=3600';
+/** The URL holds the search text, and "Delete all my data" cannot clear a phone's HTTP cache. */
+const CACHE_CONTROL = 'no-store';
 
 export function createCitiesHandler(database: Database): RequestHandler {
   const searchCities = createCitySearch(database);
