@@ -1,8 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatter } from '@/hooks/useFormatter';
-
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
@@ -11,8 +9,6 @@ import { Touchable } from '../Touchable';
 export function NoPlaceWarning() {
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatDegrees } = useFormatter();
-  const coordinates = `${formatDegrees(0)},\u00A0${formatDegrees(0)}`;
 
   return (
     <Touchable
@@ -21,7 +17,7 @@ export function NoPlaceWarning() {
     >
       <Icon name="map-marker-alert-outline" size={20} color="warning" />
       <AppText variant="caption" className="flex-1">
-        {t('skyMap.noPlace', { coordinates })}
+        {t('skyMap.noPlace')}
       </AppText>
       <AppText variant="subhead" weight="medium" color="accent" align="end" className="max-w-[40%]">
         {t('places.add')}
