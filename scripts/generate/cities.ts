@@ -2,10 +2,11 @@
  * Joins sources/cities.csv with GeoNames (CC BY 4.0), which supplies position, elevation, time zone
  * and alternate spellings.
  *
- * The table lists the cities of 100,000 and the provincial seats of the Middle East and North
- * Africa, every capital, every city of a million, and about forty others that cover a region or a
- * time zone. It omits districts of a listed city and GeoNames rows that are not cities. Its display
- * names are model-written; a blank French or Turkish name means the English one.
+ * The table lists the cities of about 100,000 or more and the provincial seats of the Middle East
+ * and North Africa, every capital, every city of a million, and others that cover a region or a
+ * time zone. GeoNames' populations are often old or missing, so they only rank the cities. The table
+ * omits districts of a listed city and GeoNames rows that are not cities. Its display names are
+ * model-written; a blank French or Turkish name means the English one.
  */
 import { readFileSync } from 'node:fs';
 import path from 'node:path';

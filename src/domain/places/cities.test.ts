@@ -51,6 +51,10 @@ describe('city search', () => {
     ['Ramallah', ['رام الله', 'ramallah']],
     ['Khobar', ['Al-Khobar', 'AlKhobar']],
     ['Rabak', ['ربك']],
+    ['Kashan', ['کاشان', 'kashan']],
+    ['Eslamshahr', ['اسلامشهر', 'اسلام شهر']],
+    ['Mazar-i-Sharif', ['مزار شریف', 'Mazar-e Sharif']],
+    ['Shefa-Amr', ['شفاعمرو', 'שפרעם', 'Shfaram']],
   ])('lists %s first for each of its spellings', (expectedName, queries) => {
     const mismatches = queries.filter((query) => findFirstMatch(query)?.names.en !== expectedName);
 
