@@ -47,7 +47,20 @@ describe('deviceLocation', () => {
   it('requests the accuracy that uses GPS without a network', async () => {
     await deviceLocation.getCurrentFix();
 
-    expect(mockedLocation.getCurrentPositionAsync).toHaveBeenCalledWith({ accuracy: 4 });
+    expect(mockedLocation.getCurrentPositionAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ accuracy: 4 }),
+    );
+  });
+
+  it('returns a GPS position to an Android user who declines network location', async () => {
+    mockedLocation.getCurrentPositionAsync.mockImplementation(
+      async ({ mayShowUserSettingsDialog = true }) => {
+        if (mayShowUserSettingsDialog) throw new Error('Unsatisfied device settings');
+        return createPosition();
+      },
+    );
+
+    expect(await deviceLocation.getCurrentFix()).toEqual(LOCATED);
   });
 
   it('reports that location services are off', async () => {

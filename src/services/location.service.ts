@@ -23,12 +23,18 @@ const FIX_TIMEOUT_MS = 20_000;
 /** An older position may be that of the airport of departure. */
 const MAX_LAST_KNOWN_AGE_MS = 10 * MS_PER_MINUTE;
 
+const POSITION_OPTIONS: Location.LocationOptions = {
+  // The default accuracy may skip GPS, which is the only source without a network.
+  accuracy: Location.Accuracy.High,
+  // Android's dialog asks to enable Google's network location, and declining it rejects the request.
+  mayShowUserSettingsDialog: false,
+};
+
 /** getCurrentPositionAsync has no timeout of its own, and can stay pending forever. */
 async function requestCurrentPosition(): Promise<Location.LocationObject | null> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const position = await Promise.race([
-    // The default accuracy may skip GPS, which is the only source without a network.
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }).catch(() => null),
+    Location.getCurrentPositionAsync(POSITION_OPTIONS).catch(() => null),
     new Promise<null>((resolve) => {
       timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
     }),
