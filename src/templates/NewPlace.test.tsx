@@ -4,6 +4,7 @@ import { selectActivePlace, usePlacesStore } from '@/stores/places.store';
 
 import { fillField, pressControl } from '../../tests/form-events';
 import { renderApp } from '../../tests/render-app';
+import { suspendCall } from '../../tests/suspend-call';
 
 const AL_ULA = {
   name: 'AlUla',
@@ -26,7 +27,7 @@ async function saveForm() {
   return selectActivePlace(usePlacesStore.getState());
 }
 
-async function searchOnline(query: string) {
+async function submitSearch(query: string) {
   await fillField('City name', query);
   await pressControl('Search');
 }
@@ -78,6 +79,29 @@ describe('coordinates', () => {
     await fillField('Latitude', '37.0703, 41.2146');
 
     expect(await saveForm()).toMatchObject({ name: 'Nusaybin', countryCode: 'TR' });
+  });
+});
+
+describe('device location', () => {
+  it('fills the form from a fix', async () => {
+    await renderForm();
+
+    await pressControl('Use device location');
+
+    expect(await saveForm()).toMatchObject({ name: 'Riyadh', lat: 24.7, source: 'gps' });
+  });
+
+  it('ignores a fix that arrives after a city was chosen', async () => {
+    const { location } = await renderApp('/places/new', { places: [] });
+    const suspension = suspendCall(location, 'getCurrentFix');
+    await pressControl('Use device location');
+    const resumeCall = await suspension;
+    await fillField('City name', 'Sfax');
+    await pressControl(/^Sfax/);
+
+    await act(async () => resumeCall());
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sfax');
   });
 });
 
@@ -154,14 +178,14 @@ describe('city search', () => {
   it('sends only the typed text when Search is tapped', async () => {
     const searchCities = await renderForm();
 
-    await searchOnline(' AlUla ');
+    await submitSearch(' AlUla ');
 
     expect(searchCities.mock.calls).toEqual([['AlUla']]);
   });
 
   it("saves a city from the server's results", async () => {
     await renderForm();
-    await searchOnline('AlUla');
+    await submitSearch('AlUla');
 
     await pressControl(/^AlUla/);
 
@@ -173,7 +197,7 @@ describe('city search', () => {
       jest.fn().mockResolvedValue([{ ...AL_ULA, name: 'Cairo', lat: 30.06263, lon: 31.24967 }]),
     );
 
-    await searchOnline('Cairo');
+    await submitSearch('Cairo');
 
     expect(screen.getAllByText('Cairo')).toHaveLength(1);
   });
@@ -181,7 +205,7 @@ describe('city search', () => {
   it('omits a result whose time zone is not bundled', async () => {
     await renderForm(jest.fn().mockResolvedValue([{ ...AL_ULA, timeZone: 'Asia/Nowhere' }]));
 
-    await searchOnline('AlUla oasis');
+    await submitSearch('AlUla oasis');
 
     expect(screen.getByText('No city found')).toBeOnTheScreen();
   });
@@ -189,7 +213,7 @@ describe('city search', () => {
   it('says that Search needs a connection when it fails', async () => {
     await renderForm(jest.fn().mockRejectedValue(new Error('Network Error')));
 
-    await searchOnline('AlUla');
+    await submitSearch('AlUla');
 
     expect(screen.getByText('Search needs a connection')).toBeOnTheScreen();
   });
@@ -197,7 +221,7 @@ describe('city search', () => {
   it('ignores the response to an earlier query', async () => {
     let resolveSearch;
     await renderForm(jest.fn(() => new Promise((resolve) => (resolveSearch = resolve))));
-    await searchOnline('AlUla');
+    await submitSearch('AlUla');
     await fillField('City name', 'Sfax');
 
     await act(async () => resolveSearch([AL_ULA]));

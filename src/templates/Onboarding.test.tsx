@@ -6,6 +6,7 @@ import { usePreferencesStore } from '@/stores/preferences.store';
 
 import { fillField, pressControl } from '../../tests/form-events';
 import { renderApp } from '../../tests/render-app';
+import { suspendCall } from '../../tests/suspend-call';
 
 const NEW_INSTALL = { places: undefined };
 
@@ -60,15 +61,13 @@ describe('the place step', () => {
 
   it('ignores a fix that arrives after a city was chosen', async () => {
     const services = await renderApp('/onboarding/place', NEW_INSTALL);
-    let resolveFix;
-    services.location.getCurrentFix = () => new Promise((resolve) => (resolveFix = resolve));
+    const suspension = suspendCall(services.location, 'getCurrentFix');
     await pressControl('Use device location');
+    const resumeCall = await suspension;
     await pressControl('Choose a city');
     await chooseCity('Casablanca');
 
-    await act(async () =>
-      resolveFix({ status: 'located', fix: { lat: 24.7, lon: 46.7, elevationM: 0 } }),
-    );
+    await act(async () => resumeCall());
 
     expect(screen.getByText('Today in Casablanca')).toBeOnTheScreen();
   });

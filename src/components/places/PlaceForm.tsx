@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { View } from 'react-native';
@@ -47,6 +48,7 @@ export function PlaceForm({ initialPlace, onSave }: PlaceFormProps) {
   const form = usePlaceForm(initialPlace);
   const timeZone = usePlaceField(form, 'timeZone');
   const countryCode = usePlaceField(form, 'countryCode').value;
+  const coordinateInputs = useWatch({ control: form.control, name: ['lat', 'lon'] });
   const guard = useDiscardGuard(form.isDirty);
 
   function applyFix(fix: LocationFix) {
@@ -90,7 +92,13 @@ export function PlaceForm({ initialPlace, onSave }: PlaceFormProps) {
           onPress={() => setOpenPicker('region')}
         />
         <View className="mt-auto pt-2">
-          <DeviceLocationButton variant="secondary" onFix={applyFix} onFailure={showFailure} />
+          {/* A new key drops a pending fix, which would overwrite coordinates entered meanwhile. */}
+          <DeviceLocationButton
+            key={JSON.stringify(coordinateInputs)}
+            variant="secondary"
+            onFix={applyFix}
+            onFailure={showFailure}
+          />
         </View>
       </FormScreen>
 

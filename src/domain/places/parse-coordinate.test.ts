@@ -134,10 +134,17 @@ describe('parseCoordinatePair', () => {
     '33 30',
     '33 30 N',
     '24,7,46',
+    '46,,7',
+    '46.7,5',
+    '4,6.7',
     '1.5, 2.5, 3.5',
     '33.5 N, 7.6 S',
   ])('does not split %j', (text) => {
     expect(parseCoordinatePair(text)).toBeNull();
+  });
+
+  it('reads whole degrees separated by a comma and a space', () => {
+    expect(parseCoordinatePair('30, 31')).toEqual({ lat: 30, lon: 31 });
   });
 
   it('gives the same pair in every notation', () => {

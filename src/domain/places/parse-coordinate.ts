@@ -60,6 +60,7 @@ const ANGLE = `(${DECIMAL_PATTERN}) ?(?:° ?(?:${MINUTES_AND_SECONDS})?)?`;
 const COORDINATE = new RegExp(`^(?:${WORD})? ?([+-])? ?${ANGLE} ?(?:${WORD})?$`);
 
 const PAIR_SEPARATORS = /[,; ]+/g;
+const WHOLE_DEGREES = /^\D*\d+$/;
 const SEXAGESIMAL_BASE = 60;
 
 function normalizeCoordinateText(text: string): string {
@@ -136,6 +137,12 @@ function parseCoordinates(latText: string, lonText: string): Coordinates | null 
   return { lat: toSignedDegrees(lat.value, 1), lon: toSignedDegrees(lon.value, 1) };
 }
 
+/** Whether the parts may be one coordinate with minutes ("33 30") or a stray comma ("46,,7"). */
+function isAmbiguousSplit(firstText: string, separator: string, secondText: string): boolean {
+  if (separator === ' ') return WHOLE_DEGREES.test(firstText);
+  return /^,+$/.test(separator) && [firstText, secondText].some((text) => WHOLE_DEGREES.test(text));
+}
+
 /**
  * Parses two coordinates, latitude first unless their hemispheres say otherwise. Returns null for
  * a single coordinate such as `33,5`, and for text that can be split in more than one way.
@@ -147,8 +154,7 @@ export function parseCoordinatePair(text: string): Coordinates | null {
   const candidates = Array.from(normalizedText.matchAll(PAIR_SEPARATORS), (separator) => {
     const firstText = normalizedText.slice(0, separator.index);
     const secondText = normalizedText.slice(separator.index + separator[0].length);
-    // In "33 30" or "33 30 N" the second number may be the minutes of the first.
-    if (separator[0] === ' ' && /^\D*\d+$/.test(firstText)) return null;
+    if (isAmbiguousSplit(firstText, separator[0], secondText)) return null;
     return parseCoordinates(firstText, secondText) ?? parseCoordinates(secondText, firstText);
   }).filter((candidate) => candidate !== null);
   return candidates.length === 1 ? candidates[0]! : null;
