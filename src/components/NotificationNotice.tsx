@@ -9,26 +9,26 @@ import { InlineNotice } from './InlineNotice';
 
 interface NotificationNoticeProps {
   /** Explains the missing permission even to a user who has asked for no notification. */
-  isPermissionPinned?: boolean;
+  isPermissionDenied?: boolean;
   className?: string;
 }
 
 /** Says why notifications will not arrive on time, and how to fix it. Otherwise renders nothing. */
 export function NotificationNotice({
-  isPermissionPinned = false,
+  isPermissionDenied = false,
   className,
 }: NotificationNoticeProps) {
   const { t } = useTranslation();
   const services = useServices();
   const issue = useNotificationIssue();
 
-  switch (isPermissionPinned ? 'permission' : issue) {
+  switch (isPermissionDenied ? 'permission' : issue) {
     case 'permission': {
       const settingsAction = {
         label: t('common.openSystemSettings'),
         onPress: () => void services.systemSettings.openAppSettings(),
       };
-      const dismissAction = {
+      const disableAction = {
         label: t('notifications.denied.keepOff'),
         onPress: disableAllNotifications,
       };
@@ -37,7 +37,7 @@ export function NotificationNotice({
           icon="bell-off-outline"
           title={t('notifications.denied.title')}
           message={t('notifications.denied.message')}
-          actions={isPermissionPinned ? [settingsAction] : [settingsAction, dismissAction]}
+          actions={issue === 'permission' ? [settingsAction, disableAction] : [settingsAction]}
           className={className}
         />
       );

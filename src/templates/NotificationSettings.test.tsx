@@ -66,6 +66,14 @@ describe('permission', () => {
     expect(systemSettings.getOpenedPages()).toEqual(['app']);
   });
 
+  it('offers to turn the prayers off after it was revoked', async () => {
+    await renderScreen({ notificationPermission: 'denied', notify: ['fajr'] });
+
+    await pressControl('Keep them off');
+
+    expect(getSwitch('Fajr')).not.toBeChecked();
+  });
+
   it('turns on the refused prayer on return with the permission', async () => {
     const { appState, notifications } = await renderScreen({ notificationPermission: 'willDeny' });
     await pressSwitch('Dhuhr');

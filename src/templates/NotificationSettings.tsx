@@ -19,7 +19,7 @@ export function NotificationSettings() {
 
   return (
     <SettingsScreen title={t('settings.notifications.title')}>
-      <NotificationNotice isPermissionPinned={isDenied} className="mx-3" />
+      <NotificationNotice isPermissionDenied={isDenied} className="mx-3" />
       {!preview && (
         <InlineNotice
           icon="map-marker-off-outline"
