@@ -62,6 +62,7 @@ describe('Android', () => {
     'SYSTEM_ALERT_WINDOW',
     'WRITE_EXTERNAL_STORAGE',
     'com.google.android.c2dm.permission.RECEIVE',
+    'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   ])('removes %s, which a library declares', (permission) => {
     expect(listPermissions({ isRemoved: true })).toContain(permission);
   });
