@@ -82,7 +82,6 @@ export function generateConstellations(stars: readonly Star[]): void {
     const center = findFigureCenter(figureVectors);
     return {
       id: row.id,
-      latinName: row.latin_name,
       genitive: row.genitive,
       nameArabic: row.name_ar,
       translit: formatTransliteration(row.transliteration),

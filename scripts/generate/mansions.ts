@@ -57,7 +57,6 @@ function createMansionStars(hipsCell: string, stars: readonly Star[]): MansionSt
       colorIndex: star.colorIndex,
       designation: star.designation,
       constellationId: star.constellationId,
-      properName: star.properName,
     }));
 }
 

@@ -1,5 +1,6 @@
 import { RADIANS_PER_DEGREE } from '@/domain/astronomy/angles';
 import {
+  computeDotProduct,
   getLength,
   scaleVector,
   subtractVectors,
@@ -18,7 +19,7 @@ function computeDistanceToSegment(point: Vector3, start: Vector3, end: Vector3):
   const segment = subtractVectors(end, start);
   const offset = subtractVectors(point, start);
   const squaredLength = getLength(segment) ** 2;
-  const dotProduct = offset.x * segment.x + offset.y * segment.y + offset.z * segment.z;
+  const dotProduct = computeDotProduct(offset, segment);
   const fraction = squaredLength === 0 ? 0 : Math.min(Math.max(dotProduct / squaredLength, 0), 1);
   return getLength(subtractVectors(offset, scaleVector(segment, fraction)));
 }

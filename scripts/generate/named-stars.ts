@@ -10,7 +10,6 @@ import { writeDataFile } from './write-data-file';
 type Column =
   | 'hip'
   | 'name'
-  | 'is_arabic_origin'
   | 'name_ar'
   | 'name_ar_transliteration'
   | 'source_phrase_ar'
@@ -30,7 +29,6 @@ function createNamedStar(row: Record<Column, string>, star: Star): NamedStar {
     designation: star.designation,
     constellationId: star.constellationId,
     mansionIndex: row.mansion_index === '' ? null : Number(row.mansion_index),
-    isArabicOrigin: row.is_arabic_origin === 'true',
     sourcePhrase: hasOwnSourcePhrase
       ? {
           nameArabic: row.source_phrase_ar,

@@ -1,7 +1,6 @@
 import { findNamedStar } from '@/domain/catalog/load-named-stars';
 import { getStarByHip } from '@/domain/catalog/stars';
 import type { Language } from '@/domain/language';
-import { getScript } from '@/domain/language';
 import { loadMansions } from '@/domain/mansions/load-mansions';
 import { getDistance } from '@/domain/sky-map/plane';
 import type { ChartBody } from '@/domain/star-chart/chart-bodies';
@@ -10,8 +9,8 @@ import { listPositionsAround } from '@/domain/star-chart/label-layout';
 import type { Disc } from '@/domain/star-chart/shapes';
 import { getDiscBox } from '@/domain/star-chart/shapes';
 import type { ChartStar, StarField, StarFigure } from '@/domain/star-chart/star-field';
-import { loadConstellationText, loadStarText } from '@/i18n/load-heritage-texts';
-import { getSkyObjectName } from '@/i18n/sky-object-name';
+import { loadConstellationText } from '@/i18n/load-heritage-texts';
+import { findStarName, getSkyObjectName } from '@/i18n/sky-object-name';
 
 import type { LabelStyle, TextLabel } from '../graphics/text-label';
 import { createTextLabel } from '../graphics/text-label';
@@ -55,12 +54,6 @@ export function listBodyLabels(bodies: readonly ChartBody[], language: Language)
     .reverse();
 }
 
-/** International names are used only in the languages that share their script. */
-function findStarName(hip: number, language: Language): string | null {
-  const internationalName = getScript(language) === 'latin' ? getStarByHip(hip).properName : null;
-  return loadStarText(hip, language)?.name ?? internationalName;
-}
-
 /** Names the brightest stars of the chart's subject, and gives the others their letters. */
 export function listFigureLabels(
   stars: readonly ChartStar[],
@@ -75,7 +68,7 @@ export function listFigureLabels(
 }
 
 /** Some stars bear the name of a mansion that lies elsewhere: Subra is al-Zubrah. */
-function hasBorrowedMansionName(hip: number): boolean {
+function hasUnrelatedMansionName(hip: number): boolean {
   const star = findNamedStar(hip);
   return (
     star?.mansionIndex === null &&
@@ -99,10 +92,10 @@ export function listFieldStarLabels(
       !figure.stars.some((star) => star.hip === hip),
   );
   return excludeCoveredStars(stars, discs)
-    .filter((star) => !hasBorrowedMansionName(star.hip))
+    .filter((star) => !hasUnrelatedMansionName(star.hip))
     .flatMap((star) => {
-      const text = loadStarText(star.hip, language);
-      return text ? createDiscLabel(text.name, LABEL_STYLES.star, getStarDisc(star)) : [];
+      const name = findStarName(star.hip, language);
+      return name === null ? [] : createDiscLabel(name, LABEL_STYLES.star, getStarDisc(star));
     })
     .slice(0, MAX_STAR_NAME_COUNT);
 }

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
+import { SKY_OBJECT_KINDS } from './sky-object';
+
 export const favoriteSchema = z.object({
   id: z.string().min(1),
   objectId: z.string().min(1),
   /** The Sun and the Moon have the kind `planet`. */
-  objectKind: z.enum(['star', 'planet', 'constellation', 'mansion']),
+  objectKind: z.enum(SKY_OBJECT_KINDS),
   addedAt: z.coerce.date(),
 });
 

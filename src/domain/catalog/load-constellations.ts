@@ -6,7 +6,6 @@ import type { ArabicName } from './arabic-names';
 export interface Constellation extends ArabicName {
   /** The IAU abbreviation, such as "Ori". */
   id: string;
-  latinName: string;
   genitive: string;
   /** 1 for the best known. */
   rank: 1 | 2 | 3;

@@ -12,8 +12,6 @@ export interface NamedStar extends Pick<
   translit: string | null;
   /** The mansion that the star marks. */
   mansionIndex: number | null;
-  /** Whether `name` comes from Arabic. */
-  isArabicOrigin: boolean;
   /** The phrase from which `name` derives, where it is not `nameArabic`. */
   sourcePhrase: ArabicName | null;
   searchText: string;

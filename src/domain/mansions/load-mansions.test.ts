@@ -1,3 +1,5 @@
+import { getStarByHip } from '@/domain/catalog/stars';
+
 import { findMarkedMansionIndex, getMansion, loadMansions } from './load-mansions';
 import { getMansionIndex } from './sectors';
 
@@ -57,7 +59,7 @@ describe('getMansion', () => {
   });
 
   it('lists the marker stars brightest first', () => {
-    expect(getMansion(3).stars.map((star) => star.properName)).toEqual([
+    expect(getMansion(3).stars.map(({ hip }) => getStarByHip(hip).properName)).toEqual([
       'Alcyone',
       'Atlas',
       'Electra',

@@ -13,7 +13,7 @@ export interface SkyPosition extends EquatorialCoordinates {
 
 /** Copied from the catalogue, so that drawing a mansion does not load it. */
 export type MansionStar = SkyPosition &
-  Pick<Star, 'hip' | 'magnitude' | 'colorIndex' | 'designation' | 'constellationId' | 'properName'>;
+  Pick<Star, 'hip' | 'magnitude' | 'colorIndex' | 'designation' | 'constellationId'>;
 
 export type MansionLine = [startHip: number, endHip: number];
 

@@ -47,6 +47,9 @@ describe('createSkyObjectSearchIndex', () => {
     ['suhayl', 'star-30438'],
     ['alpha centauri', 'star-71683'],
     ['alcyone', 'star-17702'],
+    ['الكيوني', 'star-17702'],
+    ['مروپه', 'star-17608'],
+    ['אטלס', 'star-17847'],
   ])('puts first for "%s" the object %s', (query, expectedId) => {
     expect(searchIds(query)[0]).toBe(expectedId);
   });
