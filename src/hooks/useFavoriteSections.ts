@@ -1,5 +1,5 @@
 import type { HorizontalCoordinates } from '@/domain/astronomy/coordinates';
-import { calculateObjectPosition } from '@/domain/catalog/sky-object-position';
+import { calculateObjectPosition, isAboveHorizon } from '@/domain/catalog/sky-object-position';
 
 import type { FavoriteObject } from './useFavoriteObjects';
 import { useFavoriteObjects } from './useFavoriteObjects';
@@ -7,7 +7,7 @@ import { useNow } from './useNow';
 import { useViewpoint } from './useViewpoint';
 
 export interface FavoriteEntry extends FavoriteObject {
-  /** Present while the object is above the horizon. */
+  /** Present while the object's centre is above the horizon. */
   position?: HorizontalCoordinates;
 }
 
@@ -28,8 +28,8 @@ export function useFavoriteSections(): FavoriteSection[] {
   const belowSection: FavoriteSection = { key: 'belowHorizon', data: [] };
   for (const entry of favoriteObjects) {
     const position = calculateObjectPosition(entry.object, nowMs, observer);
-    if (position.altitudeDeg > 0) upSection.data.push({ ...entry, position });
-    else belowSection.data.push(entry);
+    const section = isAboveHorizon(entry.object, position.altitudeDeg) ? upSection : belowSection;
+    section.data.push(position.altitudeDeg > 0 ? { ...entry, position } : entry);
   }
   return [upSection, belowSection].filter((section) => section.data.length > 0);
 }

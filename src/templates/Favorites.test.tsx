@@ -75,6 +75,23 @@ describe('Favorites', () => {
     expect(screen.getByText('Aldebaran')).toBeVisible();
   });
 
+  it('undoes several removals in turn', async () => {
+    await renderApp('/favorites', { favorites: ['star-21421', 'star-80763'] });
+    await pressButton('Remove Aldebaran from Favorites');
+    await pressButton('Remove Antares from Favorites');
+
+    await pressButton('Undo');
+    await pressButton('Undo');
+
+    expect(listTexts(/^(Aldebaran|Antares)$/)).toEqual(['Aldebaran', 'Antares']);
+  });
+
+  it('lists the Sun as up two minutes before sunset', async () => {
+    await renderApp('/favorites', { favorites: ['planet-sun'], now: '2027-01-18T17:26+03:00' });
+
+    expect(screen.getByText('Up now')).toBeVisible();
+  });
+
   it('skips a stored id that names no object', async () => {
     const services = await renderApp('/favorites', { favorites: ['star-21421'] });
 

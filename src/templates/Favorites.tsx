@@ -20,16 +20,18 @@ export function Favorites() {
   const sections = useFavoriteSections();
   const addFavorite = useFavoritesStore((store) => store.addFavorite);
   const removeFavorite = useFavoritesStore((store) => store.removeFavorite);
-  const [removedEntry, setRemovedEntry] = useState<FavoriteObject | null>(null);
+  // Every removal can be undone: a double tap also removes the row that moves up.
+  const [removedEntries, setRemovedEntries] = useState<FavoriteObject[]>([]);
+  const [lastRemovedEntry] = removedEntries;
 
   function removeEntry(entry: FavoriteObject) {
     removeFavorite(entry.favorite.objectId);
-    setRemovedEntry(entry);
+    setRemovedEntries([entry, ...removedEntries]);
   }
 
   function restoreEntry(entry: FavoriteObject) {
     addFavorite(entry.favorite);
-    setRemovedEntry(null);
+    setRemovedEntries(removedEntries.slice(1));
   }
 
   return (
@@ -56,8 +58,11 @@ export function Favorites() {
           showsVerticalScrollIndicator={false}
         />
       )}
-      {removedEntry && (
-        <RemovalNotice object={removedEntry.object} onUndo={() => restoreEntry(removedEntry)} />
+      {lastRemovedEntry && (
+        <RemovalNotice
+          object={lastRemovedEntry.object}
+          onUndo={() => restoreEntry(lastRemovedEntry)}
+        />
       )}
     </Screen>
   );

@@ -67,6 +67,12 @@ describe('Mansion Detail', () => {
     ).toBeVisible();
   });
 
+  it('names the transit of a mansion that is only low in the dark', async () => {
+    await renderApp('/mansions/20');
+
+    expect(screen.getByText(/It is highest at 10:\d\d, in daylight or twilight\.$/)).toBeVisible();
+  });
+
   it.each([
     [19, /^This mansion lies 14° south of the ecliptic, so the Moon passes well to its north\.$/],
     [28, /^This mansion lies 26° north of the ecliptic.* just outside its sector/],
@@ -134,6 +140,17 @@ describe('Mansion Detail', () => {
     await pressButton(buttonName);
 
     expect(screen).toHavePathname(expectedPath);
+  });
+
+  it('returns with one Back from a mansion that a double tap opened', async () => {
+    await renderApp('/mansions/3');
+    const button = screen.getByRole('button', { name: /Its opposite/ });
+    fireEvent.press(button);
+    fireEvent.press(button);
+
+    await pressButton('Back');
+
+    expect(screen).toHavePathname('/mansions/3');
   });
 
   it.each(['0', '29', '3.5', 'three'])('explains that "%s" is no mansion', async (index) => {

@@ -67,7 +67,13 @@ describe('Object Detail', () => {
   it('explains a day without moonrise and gives the next one', async () => {
     await renderApp('/objects/planet-moon', { now: '2027-01-29T19:30+03:00' });
 
-    expectTexts(['There is no moonrise on Friday 29 January.', '00:42']);
+    expectTexts(['There is no moonrise on Friday 29 January.', '00:43']);
+  });
+
+  it('shows the Sun as up until the sunset that it states', async () => {
+    await renderApp('/objects/planet-sun', { now: '2027-01-18T17:26+03:00' });
+
+    expectTexts(['Up now', '17:28']);
   });
 
   it('has no sunset on the day that the midnight Sun begins', async () => {

@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import Svg, { Circle, ClipPath, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { calculateAltitudeCurve } from '@/domain/catalog/altitude-curve';
 import type { SkyObject } from '@/domain/catalog/sky-object';
 import { isBody } from '@/domain/catalog/sky-object';
+import { isAboveHorizon } from '@/domain/catalog/sky-object-position';
 import type { ViewingOutlook } from '@/domain/catalog/viewing-outlook';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSvgId } from '@/hooks/useSvgId';
 import { useTheme } from '@/hooks/useTheme';
 import { useViewpoint } from '@/hooks/useViewpoint';
 
+import { ClippedGroup } from '../graphics/ClippedGroup';
 import { Drawing } from '../graphics/Drawing';
 import { DrawingLabels } from '../graphics/DrawingLabels';
-import { createPolylinePath } from '../star-chart/star-paths';
+import { createPolylinePath } from '../graphics/svg-path';
 import { layOutAltitudeLabels, MARKER_RADIUS } from './altitude-labels';
 import { layOutAltitudePlot } from './altitude-plot';
 import { useContentWidth } from './useDetailLayout';
@@ -30,7 +32,6 @@ export function AltitudeCurve({ object, outlook: { present, pass }, isLive }: Al
   const { colors } = useTheme();
   const { observer, timeZone } = useViewpoint();
   const width = useContentWidth();
-  const clipId = useSvgId();
   const shadeId = useSvgId();
 
   const curve = calculateAltitudeCurve(object, pass, present.instantMs, observer);
@@ -42,6 +43,9 @@ export function AltitudeCurve({ object, outlook: { present, pass }, isLive }: Al
   const { height, horizonY, marker } = plot;
   const curvePath = createPolylinePath(plot.points);
   const visibleRanges = isBody(object, 'sun') ? [{ left: 0, right: width }] : plot.darkRanges;
+  const visibleAreaPath = visibleRanges
+    .map(({ left, right }) => `M${left},0H${right}V${horizonY}H${left}Z`)
+    .join('');
   const altitude = formatDegrees(present.altitudeDeg);
   const labels = layOutAltitudeLabels(plot, {
     marker: isLive ? t('tonight.curve.now', { altitude }) : altitude,
@@ -68,13 +72,6 @@ export function AltitudeCurve({ object, outlook: { present, pass }, isLive }: Al
         {visibleRanges.length > 0 && (
           <>
             <Defs>
-              <ClipPath id={clipId}>
-                <Path
-                  d={visibleRanges
-                    .map(({ left, right }) => `M${left},0H${right}V${horizonY}H${left}Z`)
-                    .join('')}
-                />
-              </ClipPath>
               <LinearGradient
                 id={shadeId}
                 gradientUnits="userSpaceOnUse"
@@ -87,7 +84,7 @@ export function AltitudeCurve({ object, outlook: { present, pass }, isLive }: Al
                 <Stop offset={1} stopColor={colors.textPrimary} stopOpacity={0.03} />
               </LinearGradient>
             </Defs>
-            <G clipPath={`url(#${clipId})`}>
+            <ClippedGroup path={visibleAreaPath}>
               <Path d={`${curvePath}V${height}H0Z`} fill={`url(#${shadeId})`} />
               <Path
                 d={curvePath}
@@ -96,7 +93,7 @@ export function AltitudeCurve({ object, outlook: { present, pass }, isLive }: Al
                 strokeWidth={2}
                 strokeLinejoin="round"
               />
-            </G>
+            </ClippedGroup>
           </>
         )}
         <Path
@@ -109,7 +106,7 @@ export function AltitudeCurve({ object, outlook: { present, pass }, isLive }: Al
           cx={marker.x}
           cy={marker.y}
           r={MARKER_RADIUS - 0.75}
-          fill={present.altitudeDeg > 0 ? colors.accent : colors.surface}
+          fill={isAboveHorizon(object, present.altitudeDeg) ? colors.accent : colors.surface}
           stroke={colors.accent}
           strokeWidth={1.5}
         />

@@ -6,6 +6,7 @@ import { isBody } from '@/domain/catalog/sky-object';
 import type { PassEvent } from '@/domain/catalog/sky-object-pass';
 import { isDayWithoutMoonrise } from '@/domain/catalog/sky-object-pass';
 import type { ViewingOutlook } from '@/domain/catalog/viewing-outlook';
+import { roundToMinuteMs } from '@/domain/crescent/evening-summary';
 import { countDaysBetween } from '@/domain/time/civil-date';
 import { getDayInterval, toCivilDate } from '@/domain/time/time-zone';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -85,7 +86,9 @@ export function PassMetrics({
     fallbackCaption: string,
   ): Metric {
     if (!event) return { label, value: NO_VALUE, caption: fallbackCaption };
-    return createMetric(label, event, formatCompassPoint(event.azimuthDeg, 'short'));
+    // Rounded as on Today and Crescent, so that all three show the same sunrise and sunset.
+    const roundedEvent = { ...event, instantMs: roundToMinuteMs(event.instantMs) };
+    return createMetric(label, roundedEvent, formatCompassPoint(event.azimuthDeg, 'short'));
   }
 
   const transitMetric = createAltitudeMetric(t('tonight.transit'), pass.transit);

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { SkyObject } from '@/domain/catalog/sky-object';
 import { isBody } from '@/domain/catalog/sky-object';
+import { isAboveHorizon } from '@/domain/catalog/sky-object-position';
 import { calculateViewingOutlook } from '@/domain/catalog/viewing-outlook';
 import type { DisplayedTime } from '@/hooks/useRouteTime';
 import { useViewpoint } from '@/hooks/useViewpoint';
@@ -50,7 +51,7 @@ export const TonightSection = memo(function TonightSection({
   return (
     <View>
       <SectionHeader title={title}>
-        {outlook.present.altitudeDeg > 0 ? (
+        {isAboveHorizon(object, outlook.present.altitudeDeg) ? (
           <StatusChip status="on" label={t(isLive ? 'common.upNow' : 'tonight.aboveHorizon')} />
         ) : (
           <StatusChip status="off" label={t('common.belowHorizon')} />

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ViewingAdvice, ViewingOpportunity } from '@/domain/catalog/viewing-outlook';
+import { OVERHEAD_ALTITUDE_DEG } from '@/domain/sky-map/framing';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useViewpoint } from '@/hooks/useViewpoint';
 
 import { AppText } from '../AppText';
 
-/** Above this altitude a compass direction no longer helps. */
-const MIN_OVERHEAD_ALTITUDE_DEG = 78;
 const FIST_WIDTH_DEG = 10;
 
 /** Says in plain words when and where to look. */
@@ -17,7 +16,7 @@ export function ViewingAdviceText({ advice }: { advice: ViewingAdvice }) {
   const { timeZone } = useViewpoint();
 
   function describeOpportunity({ status, moment, hint }: ViewingOpportunity): string {
-    const isOverhead = status !== 'low' && moment.altitudeDeg >= MIN_OVERHEAD_ALTITUDE_DEG;
+    const isOverhead = status !== 'low' && moment.altitudeDeg >= OVERHEAD_ALTITUDE_DEG;
     const sentences: string[] = [
       t(isOverhead ? `tonight.advice.${status}Overhead` : `tonight.advice.${status}`, {
         time: formatTime(moment.instantMs, timeZone),
@@ -39,9 +38,13 @@ export function ViewingAdviceText({ advice }: { advice: ViewingAdvice }) {
     return formatDegrees(angleDeg, angleDeg < 1 ? 1 : 0);
   }
 
-  return (
-    <AppText variant="story">
-      {'moment' in advice ? describeOpportunity(advice) : t(`tonight.advice.${advice.status}`)}
-    </AppText>
-  );
+  function describeAdvice(): string {
+    if ('moment' in advice) return describeOpportunity(advice);
+    if (advice.status !== 'highestInDaylight') return t(`tonight.advice.${advice.status}`);
+    return t('tonight.advice.highestInDaylight', {
+      time: formatTime(advice.transit.instantMs, timeZone),
+    });
+  }
+
+  return <AppText variant="story">{describeAdvice()}</AppText>;
 }

@@ -21,7 +21,7 @@ describe('layOutAltitudePlot', () => {
     expect(marker).toEqual({ x: 60, y: horizonY });
   });
 
-  it('keeps the whole curve inside the plot, however far it sinks', () => {
+  it('keeps the whole curve inside the plot, at any negative altitude', () => {
     const { points, height } = layOutPlot();
     expect(points.filter(({ y }) => y < 0 || y > height)).toEqual([]);
   });

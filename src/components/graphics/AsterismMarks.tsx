@@ -5,7 +5,7 @@ import { useTheme } from '@/hooks/useTheme';
 import type { AsterismField } from './asterism';
 import type { AsterismLayout, StarSymbol } from './asterism-layout';
 import { Glow } from './Glow';
-import { createCirclePath, createLinePath, formatPoint, getPolarPoint } from './svg-path';
+import { createCirclePath, createLinePath, createPolylinePath, getPolarPoint } from './svg-path';
 
 const SPARKLE_VERTEX_COUNT = 8;
 const SPARKLE_INNER_RATIO = 0.3;
@@ -16,9 +16,9 @@ function createStarPath(star: StarSymbol): string {
   const vertices = Array.from({ length: SPARKLE_VERTEX_COUNT }, (_, index) => {
     const radius = index % 2 === 0 ? star.radius : star.radius * SPARKLE_INNER_RATIO;
     const offset = getPolarPoint(radius, (360 * index) / SPARKLE_VERTEX_COUNT);
-    return formatPoint(star.x + offset.x, star.y + offset.y);
+    return { x: star.x + offset.x, y: star.y + offset.y };
   });
-  return `M${vertices.join('L')}Z`;
+  return `${createPolylinePath(vertices)}Z`;
 }
 
 function FieldMark({
@@ -49,7 +49,7 @@ interface AsterismMarksProps {
   starColor: string;
 }
 
-function FigureLayer({
+function AsterismPaths({
   layouts,
   starColor,
   isContext,
@@ -98,8 +98,8 @@ export function AsterismMarks({ layouts, starColor }: AsterismMarksProps) {
       {prominentStars.map(({ hip, x, y, radius }) => (
         <Glow key={hip} x={x} y={y} radius={radius * GLOW_SCALE} color={starColor} opacity={0.35} />
       ))}
-      <FigureLayer layouts={layouts} starColor={starColor} isContext />
-      <FigureLayer layouts={layouts} starColor={starColor} isContext={false} />
+      <AsterismPaths layouts={layouts} starColor={starColor} isContext />
+      <AsterismPaths layouts={layouts} starColor={starColor} isContext={false} />
     </>
   );
 }

@@ -1,9 +1,9 @@
 import Svg, { Circle, Defs, G, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 
-import { MANSION_COUNT, MANSION_WIDTH_DEG } from '@/domain/mansions/sectors';
 import { useSvgId } from '@/hooks/useSvgId';
 import { useTheme } from '@/hooks/useTheme';
 
+import { SECTOR_BOUNDARY_ANGLES_DEG } from '../mansions/wheel-geometry';
 import { Drawing } from './Drawing';
 import { Glow } from './Glow';
 import { createRadialLinesPath } from './svg-path';
@@ -12,11 +12,7 @@ const OUTER_RADIUS = 100;
 const INNER_RADIUS = 89;
 
 /** One tick between each pair of mansions. The lit mansion lies on the x axis. */
-const TICKS_PATH = createRadialLinesPath(
-  Array.from({ length: MANSION_COUNT }, (_, index) => (index + 0.5) * MANSION_WIDTH_DEG),
-  INNER_RADIUS,
-  OUTER_RADIUS,
-);
+const TICKS_PATH = createRadialLinesPath(SECTOR_BOUNDARY_ANGLES_DEG, INNER_RADIUS, OUTER_RADIUS);
 
 const LIT_MANSION_PATH =
   'M100.1,-11.5A100.8,100.8 0 0 1 100.1,11.5L88,10.1A88.6,88.6 0 0 0 88,-10.1Z';

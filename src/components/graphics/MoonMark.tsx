@@ -1,9 +1,10 @@
-import { Circle, ClipPath, Defs, Ellipse, G, Path, RadialGradient, Stop } from 'react-native-svg';
+import { Circle, Defs, Ellipse, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { useSvgId } from '@/hooks/useSvgId';
 import { useTheme } from '@/hooks/useTheme';
 import { createMoonPhasePath, MARE_STOPS, MARIA, MOON_COLORS } from '@/theme/body-style';
 
+import { ClippedGroup } from './ClippedGroup';
 import { Glow } from './Glow';
 
 interface MoonMarkProps {
@@ -25,16 +26,12 @@ export function MoonMark({
   brightLimbAngleDeg = phase.isWaxing ? 0 : 180,
 }: MoonMarkProps) {
   const { adaptColor } = useTheme();
-  const clipId = useSvgId();
   const mareId = useSvgId();
   const litPath = createMoonPhasePath(phase.illuminatedFraction, brightLimbAngleDeg);
 
   return (
     <G transform={`translate(${x} ${y}) scale(${radius})`}>
       <Defs>
-        <ClipPath id={clipId}>
-          <Path d={litPath} />
-        </ClipPath>
         <RadialGradient id={mareId}>
           {MARE_STOPS.map(({ offset, opacity }) => (
             <Stop
@@ -55,7 +52,7 @@ export function MoonMark({
       />
       <Circle r={1} fill={adaptColor(MOON_COLORS.unlit)} />
       <Path d={litPath} fill={adaptColor(MOON_COLORS.lit)} />
-      <G clipPath={`url(#${clipId})`}>
+      <ClippedGroup path={litPath}>
         {MARIA.map((mare, index) => (
           <Ellipse
             key={index}
@@ -66,7 +63,7 @@ export function MoonMark({
             fill={`url(#${mareId})`}
           />
         ))}
-      </G>
+      </ClippedGroup>
     </G>
   );
 }

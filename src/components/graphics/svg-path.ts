@@ -27,6 +27,10 @@ export function createLinePath(start: Point, end: Point): string {
   return `M${formatPoint(start.x, start.y)}L${formatPoint(end.x, end.y)}`;
 }
 
+export function createPolylinePath(points: readonly Point[]): string {
+  return `M${points.map(({ x, y }) => formatPoint(x, y)).join('L')}`;
+}
+
 export function createCirclePath({ x, y }: Point, radius: number): string {
   const halfCircle = `a${formatPoint(radius, radius)} 0 0 1 `;
   const diameter = 2 * roundLength(radius);

@@ -4,8 +4,7 @@ import { Path } from 'react-native-svg';
 import type { MansionChartLayout } from '@/domain/star-chart/mansion-chart';
 import { useTheme } from '@/hooks/useTheme';
 
-import { createLinePath } from '../graphics/svg-path';
-import { createPolylinePath } from '../star-chart/star-paths';
+import { createLinePath, createPolylinePath } from '../graphics/svg-path';
 
 const MAJOR_TICK_STEP_DEG = 5;
 const TICK_LENGTHS = { major: 7, minor: 3.5 };

@@ -56,7 +56,7 @@ function OtherNames({ names }: { names: readonly ArabicName[] }) {
   ));
 }
 
-/** The mansion's place in the classical Arab sky. */
+/** The mansion's traditional meaning, figure, other names, group and opposite. */
 export function TraditionSection({ mansion }: { mansion: Mansion }) {
   const { t } = useTranslation();
   const { locale, localizeDigits } = useFormatter();

@@ -6,12 +6,13 @@ import type { MoonPhase } from '@/domain/astronomy/moon-phase';
 import { computeMoonPhase } from '@/domain/astronomy/moon-phase';
 import {
   calculateVisitPhase,
+  countMinutesUntil,
   findFollowingVisit,
   findMansionVisit,
 } from '@/domain/mansions/visits';
 import { countDaysBetween } from '@/domain/time/civil-date';
 import { toCivilDate } from '@/domain/time/time-zone';
-import { MS_PER_DAY, MS_PER_MINUTE } from '@/domain/time/units';
+import { MS_PER_DAY } from '@/domain/time/units';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useViewpoint } from '@/hooks/useViewpoint';
 
@@ -76,7 +77,7 @@ export function VisitRow({ body, index, nowMs }: VisitRowProps) {
     );
     if (dayCount > 0 && instantMs - nowMs >= MS_PER_DAY)
       return t('units.days', { count: dayCount });
-    return formatDuration(Math.max(1, Math.floor((instantMs - nowMs) / MS_PER_MINUTE)));
+    return formatDuration(countMinutesUntil(instantMs, nowMs));
   }
 
   function describeNextEvent(): string {

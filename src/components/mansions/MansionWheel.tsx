@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import { MANSION_WIDTH_DEG } from '@/domain/mansions/sectors';
 import type { MansionVisit } from '@/domain/mansions/visits';
-import { MS_PER_MINUTE } from '@/domain/time/units';
+import { countMinutesUntil } from '@/domain/mansions/visits';
 import { useFormatter } from '@/hooks/useFormatter';
 import { loadMansionText } from '@/i18n/load-heritage-texts';
 import { TIMINGS } from '@/theme/motion';
@@ -52,8 +52,7 @@ export function MansionWheel({ visit, nowMs, scale }: MansionWheelProps) {
   const { t } = useTranslation();
   const { locale, formatDuration } = useFormatter();
   const { name } = loadMansionText(visit.index, locale.language);
-  // Rounded down to agree with the exit time that other screens show, but never to zero.
-  const duration = formatDuration(Math.max(1, Math.floor((visit.endMs - nowMs) / MS_PER_MINUTE)));
+  const duration = formatDuration(countMinutesUntil(visit.endMs, nowMs));
   const diameter = WHEEL_SIZE.width * scale;
 
   return (

@@ -10,7 +10,7 @@ import { loadMansionText } from '@/i18n/load-heritage-texts';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
-/** The Moon's phase and the Sun's mansion, tucked into the wheel's lower corners. */
+/** The Moon's phase and the Sun's mansion, in the wheel's lower corners. */
 export function WheelCaptions({ nowMs }: { nowMs: number }) {
   const { t } = useTranslation();
   const { locale, formatPercent } = useFormatter();

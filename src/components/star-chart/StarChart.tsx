@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import Svg, { ClipPath, Defs, Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 import type { Size } from '@/domain/sky-map/plane';
 import type { ChartBody } from '@/domain/star-chart/chart-bodies';
 import { getLabelBox } from '@/domain/star-chart/label-layout';
 import type { StarField } from '@/domain/star-chart/star-field';
-import { useSvgId } from '@/hooks/useSvgId';
 import { useTheme } from '@/hooks/useTheme';
 import { mixColors } from '@/theme/color-math';
 
@@ -61,7 +60,6 @@ export function StarChart({
   children,
 }: StarChartProps) {
   const { colors } = useTheme();
-  const clipId = useSvgId();
   const { width, height, headerBottom } = field.frame;
 
   return (
@@ -79,12 +77,7 @@ export function StarChart({
           ]}
         />
         {underlay}
-        <Defs>
-          <ClipPath id={clipId}>
-            <Path d={createLabelClipPath(field.frame, labels)} />
-          </ClipPath>
-        </Defs>
-        <StarFieldLayer field={field} clipId={clipId} />
+        <StarFieldLayer field={field} clipPath={createLabelClipPath(field.frame, labels)} />
         <VerticalGradient
           size={field.frame}
           stops={[

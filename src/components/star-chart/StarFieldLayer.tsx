@@ -1,20 +1,24 @@
 import { memo } from 'react';
-import { G, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import type { StarField } from '@/domain/star-chart/star-field';
 import { useTheme } from '@/hooks/useTheme';
 import { STAR_GLOW_MAGNITUDE } from '@/theme/star-style';
 
+import { ClippedGroup } from '../graphics/ClippedGroup';
 import { StarMark } from '../graphics/StarMark';
 import { createFigureLinesPath, createStarPaths, getChartZoom } from './star-paths';
 
 interface StarFieldLayerProps {
   field: StarField;
-  /** The clip path that hides lines and faint stars under labels. */
-  clipId: string;
+  /** SVG path data that hides lines and faint stars under labels. */
+  clipPath: string;
 }
 
-export const StarFieldLayer = memo(function StarFieldLayer({ field, clipId }: StarFieldLayerProps) {
+export const StarFieldLayer = memo(function StarFieldLayer({
+  field,
+  clipPath,
+}: StarFieldLayerProps) {
   const { adaptColor, colors } = useTheme();
   const zoom = getChartZoom(field.projection);
   const brightStars = field.stars.filter((star) => star.magnitude < STAR_GLOW_MAGNITUDE);
@@ -22,7 +26,7 @@ export const StarFieldLayer = memo(function StarFieldLayer({ field, clipId }: St
 
   return (
     <>
-      <G clipPath={`url(#${clipId})`}>
+      <ClippedGroup path={clipPath}>
         <Path
           d={createFigureLinesPath(field.lines, zoom)}
           stroke={colors.mapLine}
@@ -32,7 +36,7 @@ export const StarFieldLayer = memo(function StarFieldLayer({ field, clipId }: St
         {createStarPaths(faintStars, zoom).map(({ color, opacity, path }, index) => (
           <Path key={index} d={path} fill={adaptColor(color)} fillOpacity={opacity} />
         ))}
-      </G>
+      </ClippedGroup>
       {brightStars.map((star) => (
         <StarMark key={star.hip} x={star.x} y={star.y} star={star} zoom={zoom} />
       ))}

@@ -1,10 +1,9 @@
-import type { Point } from '@/domain/sky-map/plane';
 import type { ChartProjection } from '@/domain/star-chart/projection';
 import { trimSegment } from '@/domain/star-chart/shapes';
 import type { ChartStar, StarFigure } from '@/domain/star-chart/star-field';
 import { getStarColor, getStarOpacity, getStarRadius } from '@/theme/star-style';
 
-import { createCirclePath, createLinePath, formatPoint } from '../graphics/svg-path';
+import { createCirclePath, createLinePath } from '../graphics/svg-path';
 
 interface StarPath {
   color: string;
@@ -20,10 +19,6 @@ const LINE_GAP = 3.5;
 /** Returns the map zoom at which stars have the size that suits the chart's scale. */
 export function getChartZoom({ pointsPerDegree }: ChartProjection): number {
   return pointsPerDegree * ZOOM_PER_POINT_PER_DEGREE;
-}
-
-export function createPolylinePath(points: readonly Point[]): string {
-  return `M${points.map(({ x, y }) => formatPoint(x, y)).join('L')}`;
 }
 
 /** Each line stops short of its two stars. */

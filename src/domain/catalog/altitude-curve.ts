@@ -23,16 +23,16 @@ export interface AltitudeCurve {
 const STEP_COUNT = 144;
 const MARGIN_MS = MS_PER_HOUR;
 
-/** 24 hours centred on the transit, moved and extended only to hold `instantMs` and the set. */
+/** 24 hours centred on the transit, moved and extended only to hold `instantMs` and the pass. */
 function getCurveInterval(pass: ObjectPass, instantMs: number): TimeInterval {
-  const lastEvent = (pass.status === 'crossesHorizon' ? pass.set : null) ?? pass.transit;
-  const startMs = Math.min(pass.transit.instantMs - MS_PER_DAY / 2, instantMs - MARGIN_MS);
-  const endMs = Math.max(
-    startMs + MS_PER_DAY,
-    lastEvent.instantMs + MARGIN_MS,
-    instantMs + MARGIN_MS,
+  const events =
+    pass.status === 'crossesHorizon' ? [pass.rise, pass.transit, pass.set] : [pass.transit];
+  const instantsMs = [instantMs, ...events.flatMap((event) => event?.instantMs ?? [])];
+  const startMs = Math.min(
+    pass.transit.instantMs - MS_PER_DAY / 2,
+    Math.min(...instantsMs) - MARGIN_MS,
   );
-  return { startMs, endMs };
+  return { startMs, endMs: Math.max(startMs + MS_PER_DAY, Math.max(...instantsMs) + MARGIN_MS) };
 }
 
 /** Samples the altitude over `pass`, which is the result of `findObjectPass` at `instantMs`. */

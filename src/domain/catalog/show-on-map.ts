@@ -2,9 +2,9 @@ import type { HorizontalCoordinates } from '@/domain/astronomy/coordinates';
 import type { Observer } from '@/domain/astronomy/observer';
 
 import { findBestDarkMoment, isDark } from './darkness';
-import { isBody, type SkyObject } from './sky-object';
+import { isLuminary, type SkyObject } from './sky-object';
 import { findNextTransit, type PassEvent } from './sky-object-pass';
-import { calculateObjectPosition } from './sky-object-position';
+import { calculateObjectPosition, isAboveHorizon } from './sky-object-position';
 
 /** Why the object cannot be seen at the requested instant. Twilight counts as daylight. */
 export type TimeShiftReason = 'belowHorizon' | 'low' | 'daylight';
@@ -26,8 +26,8 @@ export type ShowOnMapDecision =
 /** Below this, haze and buildings hide most stars. */
 export const MIN_VIEWING_ALTITUDE_DEG = 10;
 
-function getTimeShiftReason(altitudeDeg: number): TimeShiftReason {
-  if (altitudeDeg <= 0) return 'belowHorizon';
+function getTimeShiftReason(object: SkyObject, altitudeDeg: number): TimeShiftReason {
+  if (!isAboveHorizon(object, altitudeDeg)) return 'belowHorizon';
   return altitudeDeg < MIN_VIEWING_ALTITUDE_DEG ? 'low' : 'daylight';
 }
 
@@ -41,14 +41,13 @@ export function decideShowOnMap(
   observer: Observer,
 ): ShowOnMapDecision {
   const position = calculateObjectPosition(object, instantMs, observer);
-  const isVisibleByDay = isBody(object, 'sun') || isBody(object, 'moon');
-  if (isVisibleByDay && position.altitudeDeg > 0) return { status: 'upNow', position };
+  if (isLuminary(object) && position.altitudeDeg > 0) return { status: 'upNow', position };
 
   const shiftTime = (status: TimeShiftDecision['status'], event: PassEvent): TimeShiftDecision => ({
     status,
     instantMs: event.instantMs,
     position: { altitudeDeg: event.altitudeDeg, azimuthDeg: event.azimuthDeg },
-    reason: getTimeShiftReason(position.altitudeDeg),
+    reason: getTimeShiftReason(object, position.altitudeDeg),
   });
 
   const transit = findNextTransit(object, instantMs, observer);
@@ -62,5 +61,5 @@ export function decideShowOnMap(
   if (darkMoment && darkMoment.altitudeDeg >= MIN_VIEWING_ALTITUDE_DEG) {
     return shiftTime('bestDarkMoment', darkMoment);
   }
-  return shiftTime(isVisibleByDay ? 'nextTransit' : 'lostInDaylight', transit);
+  return shiftTime(isLuminary(object) ? 'nextTransit' : 'lostInDaylight', transit);
 }

@@ -8,7 +8,7 @@ import { findCurrentMansionIndex } from '@/domain/mansions/visits';
 
 import { getConstellation } from './load-constellations';
 import type { SkyObject } from './sky-object';
-import { getSkyTarget } from './sky-object-position';
+import { getSkyTarget, isAboveHorizon } from './sky-object-position';
 import { getStarByHip, getStarDistanceLightYears } from './stars';
 
 export interface Distance {
@@ -81,7 +81,7 @@ export function calculateObjectDetails(
   return {
     ...calculateProperties(object, instantMs),
     position: { altitudeDeg: apparent.altitudeDeg, azimuthDeg: apparent.azimuthDeg },
-    isUp: apparent.altitudeDeg > 0,
+    isUp: isAboveHorizon(object, apparent.altitudeDeg),
     equatorial: { rightAscensionDeg, declinationDeg },
     equinox: isBody ? 'ofDate' : 'J2000',
   };

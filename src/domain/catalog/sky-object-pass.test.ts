@@ -7,6 +7,7 @@ import {
   anyInstantMs,
   anyObserver,
   anySkyObject,
+  computeReferencePosition,
   defineReferenceStar,
   LONDON,
   RIYADH,
@@ -43,10 +44,40 @@ describe('findObjectPass', () => {
   it.each([
     ['Polaris in Riyadh', 'neverSets', 'star-11767', '2027-01-18T12:00Z', RIYADH],
     ['Canopus in London', 'neverRises', 'star-30438', '2027-01-18T12:00Z', LONDON],
+    [
+      'Canopus, which transits at −0.2°,',
+      'neverRises',
+      'star-30438',
+      '2027-01-18T12:00Z',
+      { ...RIYADH, latitudeDeg: 37.5 },
+    ],
     ['the midnight Sun', 'neverSets', 'planet-sun', '2027-06-21T12:00Z', TROMSO],
     ['the Sun in the polar night', 'neverRises', 'planet-sun', '2027-12-21T12:00Z', TROMSO],
   ])('reports %s as %s', (_description, expectedStatus, id, instant, observer) => {
     expect(findPass(id, instant, observer).status).toBe(expectedStatus);
+  });
+
+  it('is in progress exactly while astronomy-engine has the Moon up', () => {
+    fc.assert(
+      fc.property(anyInstantMs, anyObserver, (instantMs, observer) => {
+        const limbAltitudeDeg =
+          computeReferencePosition(Body.Moon, instantMs, observer).altitudeDeg + 50 / 60;
+        fc.pre(Math.abs(limbAltitudeDeg) > 0.05);
+
+        const { status, rise } = findObjectPass(
+          { kind: 'planet', body: 'moon' },
+          instantMs,
+          observer,
+        );
+        const isInProgress = status !== 'neverRises' && (!rise || rise.instantMs <= instantMs);
+        expect(isInProgress).toBe(limbAltitudeDeg > 0);
+      }),
+      {
+        examples: [
+          [Date.parse('2029-12-10T05:31Z'), { latitudeDeg: 81, longitudeDeg: 0, elevationM: 0 }],
+        ],
+      },
+    );
   });
 
   it('orders rise, transit and set, and has not ended, for any object, instant and observer', () => {

@@ -1,10 +1,10 @@
 import type { HorizontalCoordinates } from '@/domain/astronomy/coordinates';
-import { findRiseTransitSet } from '@/domain/astronomy/events';
+import { findRiseTransitSet, type RiseTransitSet } from '@/domain/astronomy/events';
 import type { Observer } from '@/domain/astronomy/observer';
 import { computePosition } from '@/domain/astronomy/positions';
 import { MS_PER_HOUR, type TimeInterval } from '@/domain/time/units';
 
-import type { SkyObject } from './sky-object';
+import { isLuminary, type SkyObject } from './sky-object';
 import { calculateObjectPosition, getSkyTarget } from './sky-object-position';
 
 /** Where an object stands at an instant, and how light the sky is then. */
@@ -15,7 +15,8 @@ export interface PassEvent extends HorizontalCoordinates {
 
 /**
  * One upper transit with the rise before it and the set after it. `rise` is null on the last pass
- * of a circumpolar period, such as the midnight Sun, and `set` on the first.
+ * of a circumpolar period, such as the midnight Sun, and `set` on the first. Near a pole a body can
+ * rise and set without crossing the meridian; `transit` is then the middle of the pass.
  */
 export type ObjectPass =
   | { status: 'crossesHorizon'; rise: PassEvent | null; transit: PassEvent; set: PassEvent | null }
@@ -23,10 +24,6 @@ export type ObjectPass =
 
 /** Longer than the time between two transits of the Moon, which reaches 25.2 hours. */
 const MAX_TRANSIT_PERIOD_MS = 26 * MS_PER_HOUR;
-const MAX_HALF_PASS_MS = MAX_TRANSIT_PERIOD_MS / 2;
-
-/** A pass without a set ends at about the lower transit. */
-const LOWER_TRANSIT_OFFSET_MS = 12 * MS_PER_HOUR;
 
 export function calculatePassEvent(
   object: SkyObject,
@@ -50,36 +47,60 @@ export function findNextTransit(
   return calculatePassEvent(object, transitsMs[0]!, observer);
 }
 
+/**
+ * Returns the time from rise to set that contains `instantMs`, or else the next one. An end that is
+ * not among `events` is infinite.
+ */
+function findUpInterval(events: RiseTransitSet, instantMs: number): TimeInterval {
+  const { status, risesMs, setsMs } = events;
+  if (status === 'always_above') return { startMs: -Infinity, endMs: Infinity };
+
+  const previousSetMs = Math.max(...setsMs.filter((setMs) => setMs <= instantMs));
+  const startMs = risesMs.find((riseMs) => riseMs > previousSetMs) ?? Infinity;
+  const endMs = setsMs.find((setMs) => setMs > instantMs) ?? Infinity;
+  return { startMs: startMs > endMs ? -Infinity : startMs, endMs };
+}
+
+function findNearestInstantMs(instantsMs: readonly number[], targetMs: number): number {
+  return instantsMs.reduce((nearestMs, candidateMs) =>
+    Math.abs(candidateMs - targetMs) < Math.abs(nearestMs - targetMs) ? candidateMs : nearestMs,
+  );
+}
+
 /** Returns the pass that is in progress at `instantMs`, or else the next one. */
 export function findObjectPass(
   object: SkyObject,
   instantMs: number,
   observer: Observer,
 ): ObjectPass {
-  const interval = {
+  const searchInterval = {
     startMs: instantMs - MAX_TRANSIT_PERIOD_MS,
-    endMs: instantMs + MAX_TRANSIT_PERIOD_MS + MAX_HALF_PASS_MS,
+    endMs: instantMs + 2 * MAX_TRANSIT_PERIOD_MS,
   };
-  const { risesMs, transitsMs, setsMs } = findRiseTransitSet(
-    getSkyTarget(object),
-    interval,
-    observer,
-  );
-  const isHalfPass = (startMs: number, endMs: number) =>
-    startMs <= endMs && endMs - startMs < MAX_HALF_PASS_MS;
-  const findSetMs = (transitMs: number) => setsMs.find((setMs) => isHalfPass(transitMs, setMs));
-  const toOptionalEvent = (eventMs: number | undefined) =>
-    eventMs === undefined ? null : calculatePassEvent(object, eventMs, observer);
+  const events = findRiseTransitSet(getSkyTarget(object), searchInterval, observer);
+  const calculateEvent = (eventMs: number) => calculatePassEvent(object, eventMs, observer);
 
-  const transitMs = transitsMs.find(
-    (candidateMs) => (findSetMs(candidateMs) ?? candidateMs + LOWER_TRANSIT_OFFSET_MS) > instantMs,
-  )!;
-  const transit = calculatePassEvent(object, transitMs, observer);
-  const rise = toOptionalEvent(risesMs.find((riseMs) => isHalfPass(riseMs, transitMs)));
-  const set = toOptionalEvent(findSetMs(transitMs));
+  const { startMs, endMs } = findUpInterval(events, instantMs);
+  if (startMs > instantMs + MAX_TRANSIT_PERIOD_MS) {
+    const transit = calculateEvent(findNearestInstantMs(events.transitsMs, instantMs));
+    return { status: 'neverRises', transit };
+  }
 
-  if (rise || set) return { status: 'crossesHorizon', rise, transit, set };
-  return { status: transit.altitudeDeg > 0 ? 'neverSets' : 'neverRises', transit };
+  const transitsMs = events.transitsMs.filter((eventMs) => eventMs >= startMs && eventMs < endMs);
+  if (transitsMs.length === 0) transitsMs.push((startMs + endMs) / 2);
+  const transit = calculateEvent(findNearestInstantMs(transitsMs, instantMs));
+  // Refraction alone lifts such an object over the horizon, and the map never shows it.
+  if (!isLuminary(object) && transit.altitudeDeg <= 0) return { status: 'neverRises', transit };
+
+  const hasRise = Number.isFinite(startMs) && transit.instantMs === Math.min(...transitsMs);
+  const hasSet = Number.isFinite(endMs) && transit.instantMs === Math.max(...transitsMs);
+  if (!hasRise && !hasSet) return { status: 'neverSets', transit };
+  return {
+    status: 'crossesHorizon',
+    rise: hasRise ? calculateEvent(startMs) : null,
+    transit,
+    set: hasSet ? calculateEvent(endMs) : null,
+  };
 }
 
 /** The Moon rises about 50 minutes later each day, so one civil day a month has no moonrise. */

@@ -6,6 +6,7 @@ import { computeBodyVector } from '@/domain/astronomy/ephemeris';
 import type { Observer } from '@/domain/astronomy/observer';
 import { computePosition, type SkyTarget } from '@/domain/astronomy/positions';
 import { precessToJ2000 } from '@/domain/astronomy/precession';
+import { HORIZON_REFRACTION_DEG } from '@/domain/astronomy/refraction';
 import { computeHorizonMatrix } from '@/domain/astronomy/sky-snapshot';
 import { toCenturiesTt } from '@/domain/astronomy/time-scales';
 import {
@@ -17,8 +18,11 @@ import {
 import { getMansion } from '@/domain/mansions/load-mansions';
 
 import { getConstellation } from './load-constellations';
-import type { SkyObject } from './sky-object';
+import { isLuminary, type SkyObject } from './sky-object';
 import { getStarByHip } from './stars';
+
+/** The mean for both the Sun and the Moon. */
+const SEMIDIAMETER_DEG = 16 / 60;
 
 /** A mansion stands at the centroid of its marker stars, a constellation at its figure's centre. */
 export function getSkyTarget(object: SkyObject): SkyTarget {
@@ -52,6 +56,14 @@ export function calculateObjectPosition(
   return { altitudeDeg, azimuthDeg };
 }
 
+/**
+ * `altitudeDeg` is the airless altitude of the centre. The Sun and the Moon, which can be seen on
+ * the horizon, are up from their rise to their set: while refraction shows their upper limb.
+ */
+export function isAboveHorizon(object: SkyObject, altitudeDeg: number): boolean {
+  return altitudeDeg > (isLuminary(object) ? -(HORIZON_REFRACTION_DEG + SEMIDIAMETER_DEG) : 0);
+}
+
 /** Returns a test of whether an object is above the horizon. Fixed objects share one rotation. */
 export function createIsUpPredicate(
   instantMs: number,
@@ -61,7 +73,7 @@ export function createIsUpPredicate(
   return (object) => {
     const target = getSkyTarget(object);
     if (typeof target === 'string')
-      return computePosition(target, instantMs, observer).altitudeDeg > 0;
+      return isAboveHorizon(object, computePosition(target, instantMs, observer).altitudeDeg);
     const direction = toUnitVector(target.rightAscensionDeg, target.declinationDeg);
     return transformVector(horizonMatrix, direction).z > 0;
   };

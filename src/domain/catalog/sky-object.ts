@@ -25,6 +25,10 @@ export function isBody(object: SkyObject, body: BodyId): boolean {
   return object.kind === 'planet' && object.body === body;
 }
 
+export function isLuminary(object: SkyObject): boolean {
+  return isBody(object, 'sun') || isBody(object, 'moon');
+}
+
 /** Returns the id used in routes and favourites, such as "star-21421" or "planet-moon". */
 export function formatSkyObjectId(object: SkyObject): string {
   switch (object.kind) {

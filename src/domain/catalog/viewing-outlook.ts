@@ -10,6 +10,7 @@ import { isBody, type SkyObject } from './sky-object';
 import { calculateBrightestMagnitude } from './sky-object-details';
 import {
   calculatePassEvent,
+  findNextTransit,
   findObjectPass,
   type ObjectPass,
   type PassEvent,
@@ -26,7 +27,10 @@ export interface ViewingOpportunity {
 }
 
 export type ViewingAdvice =
-  ViewingOpportunity | { status: 'neverRises' | 'daylightOnly' | 'unsafe' };
+  | ViewingOpportunity
+  /** Too low to see while the sky is dark. `transit` is in daylight or twilight. */
+  | { status: 'highestInDaylight'; transit: PassEvent }
+  | { status: 'neverRises' | 'daylightOnly' | 'unsafe' };
 
 /** When and where an object can be seen within 24 hours of `present`. */
 export interface ViewingOutlook {
@@ -45,7 +49,7 @@ const MIN_GLARE_ILLUMINATED_FRACTION = 0.5;
 /** A thinner Moon is within 37° of the Sun. */
 const MIN_DAYTIME_ILLUMINATED_FRACTION = 0.1;
 
-function isMoonLostInSunlight({ instantMs, sunAltitudeDeg }: PassEvent): boolean {
+function isMoonTooCloseToSun({ instantMs, sunAltitudeDeg }: PassEvent): boolean {
   const { name, illuminatedFraction } = computeMoonPhase(instantMs);
   return (
     name === 'new' || (sunAltitudeDeg > 0 && illuminatedFraction < MIN_DAYTIME_ILLUMINATED_FRACTION)
@@ -70,11 +74,14 @@ function findHint(object: SkyObject, moment: PassEvent, observer: Observer): Vie
 }
 
 function isInView(object: SkyObject, present: PassEvent, observer: Observer): boolean {
-  if (isBody(object, 'moon')) return present.altitudeDeg > 0 && !isMoonLostInSunlight(present);
+  if (isBody(object, 'moon')) return present.altitudeDeg > 0 && !isMoonTooCloseToSun(present);
   return present.altitudeDeg >= MIN_VIEWING_ALTITUDE_DEG && isDark(present.instantMs, observer);
 }
 
-/** Gives no direction for the Sun, nor for a Moon that is close to it. */
+/**
+ * Gives no direction for the Sun, nor for a Moon that is close to it. For a fixed object, any
+ * instant in the advice is the one that `decideShowOnMap` chooses.
+ */
 function chooseAdvice(
   object: SkyObject,
   { present, pass, bestDarkMoment }: Omit<ViewingOutlook, 'advice'>,
@@ -90,10 +97,15 @@ function chooseAdvice(
   if (isBody(object, 'sun')) return { status: 'unsafe' };
   if (isInView(object, present, observer)) return adviseMoment('now', present);
   if (!bestDarkMoment) return { status: 'daylightOnly' };
-  return adviseMoment(
-    bestDarkMoment.altitudeDeg >= MIN_VIEWING_ALTITUDE_DEG ? 'later' : 'low',
-    bestDarkMoment,
-  );
+  if (bestDarkMoment.altitudeDeg >= MIN_VIEWING_ALTITUDE_DEG) {
+    return adviseMoment('later', bestDarkMoment);
+  }
+  // The Moon and the planets are bright enough to look for near the horizon at dusk or dawn.
+  if (object.kind === 'planet') return adviseMoment('low', bestDarkMoment);
+
+  const transit = findNextTransit(object, present.instantMs, observer);
+  if (isDark(transit.instantMs, observer)) return adviseMoment('low', transit);
+  return { status: 'highestInDaylight', transit };
 }
 
 export function calculateViewingOutlook(

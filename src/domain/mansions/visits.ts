@@ -4,7 +4,7 @@ import {
   type Luminary,
 } from '@/domain/astronomy/longitudes';
 import { computeMoonPhase, type MoonPhase } from '@/domain/astronomy/moon-phase';
-import { MS_PER_DAY, type TimeInterval } from '@/domain/time/units';
+import { MS_PER_DAY, MS_PER_MINUTE, type TimeInterval } from '@/domain/time/units';
 
 import {
   assertMansionIndex,
@@ -81,6 +81,11 @@ export function listMansionVisits(body: Luminary, instantMs: number): MansionVis
     visits.push(visit);
   }
   return visits;
+}
+
+/** Counts to an entry or exit. Rounds down, as its displayed time does, but never to zero. */
+export function countMinutesUntil(boundaryMs: number, nowMs: number): number {
+  return Math.max(1, Math.floor((boundaryMs - nowMs) / MS_PER_MINUTE));
 }
 
 /** Returns the Moon's phase halfway through one of its visits. */

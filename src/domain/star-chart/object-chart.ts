@@ -1,5 +1,5 @@
 import { getConstellation } from '@/domain/catalog/load-constellations';
-import type { CatalogObject } from '@/domain/catalog/sky-object';
+import { type CatalogObject, isLuminary } from '@/domain/catalog/sky-object';
 import { calculateDirectionJ2000, getSkyTarget } from '@/domain/catalog/sky-object-position';
 import { getStarIndex } from '@/domain/catalog/stars';
 
@@ -38,8 +38,7 @@ function listOwnStarIndices(object: CatalogObject): number[] {
 
 function getReticleRadius(object: CatalogObject): number | null {
   if (object.kind === 'star') return STAR_RETICLE_RADIUS;
-  if (object.kind === 'constellation' || object.body === 'sun' || object.body === 'moon')
-    return null;
+  if (object.kind === 'constellation' || isLuminary(object)) return null;
   return PLANET_RETICLE_RADIUS;
 }
 
