@@ -1,3 +1,5 @@
+import { MOON_COLORS } from '@/theme/body-style';
+
 import { expect, openApp, test } from './support/app';
 import { causeRenderError } from './support/render-error';
 import { createTranslate } from './support/strings';
@@ -36,6 +38,16 @@ test('Arabic mirrors the scales but not the horizon', async ({ page }) => {
   expect(await getTextX(/^A$/)).toBeLessThan(await getTextX(/^F$/));
   expect(await getTextX('250°')).toBeLessThan(await getTextX('265°'));
 });
+
+for (const [placeId, expectedSide] of Object.entries({ riyadh: 'right', sydney: 'left' })) {
+  test(`the waxing Moon over ${placeId} is lit on its ${expectedSide}`, async ({ page }) => {
+    await openApp(page, '/crescent', { now: '2027-02-13T06:00Z', places: [placeId] });
+
+    const { x, width } = await page.locator(`path[fill="${MOON_COLORS.lit}"]`).boundingBox();
+
+    expect(x + width / 2 < page.viewportSize().width / 2 ? 'left' : 'right').toBe(expectedSide);
+  });
+}
 
 test('a render error shows the translated screen, and retry returns to Today', async ({ page }) => {
   await openApp(page, '/crescent', { now: FIRST_EVENING, language: 'fr' });

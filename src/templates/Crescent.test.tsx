@@ -145,7 +145,16 @@ describe('the date', () => {
     expect(screen.getByText('30 Sha‘bān 1448, Riyadh')).toBeVisible();
   });
 
-  it("turns at the place's midnight", async () => {
+  it('offers no return to tonight once the selected date has become today', async () => {
+    await renderCrescent({ now: '2027-02-07T23:59+03:00' });
+    pressButton('Next evening');
+
+    await advanceTime(60_000);
+
+    expect(screen.queryByRole('button', { name: 'Back to tonight' })).toBeNull();
+  });
+
+  it("advances at the place's midnight", async () => {
     await renderCrescent({ now: '2027-02-07T23:59+03:00', deviceTimeZone: 'Europe/London' });
 
     await advanceTime(60_000);
@@ -169,6 +178,15 @@ describe('the regional reports', () => {
     await renderCrescent({ places: [placeId], now: `${isoDate}T15:00Z`, server: 'samples' });
 
     expect(screen.getAllByRole('listitem')[0]).toHaveTextContent(expectedText);
+  });
+
+  it.each([
+    ['2027-02-07', 'Début de ramadan le lundi 8 févr.'],
+    ['2027-02-09', 'Le 1er ramadan était le lundi 8 févr.'],
+  ])('start with a capital in French on %s', async (isoDate, expectedText) => {
+    await renderCrescent({ language: 'fr', now: `${isoDate}T15:00Z`, server: 'samples' });
+
+    expect(screen.getByText(expectedText)).toBeVisible();
   });
 
   it('give a sighting its result, evening, note and stamp', async () => {

@@ -24,7 +24,7 @@ describe('a render error', () => {
     expect(screen.getByRole('heading', { name: 'حدث خطأ ما' })).toBeVisible();
   });
 
-  it('gives way to the app on retry', async () => {
+  it('is replaced by the app on retry', async () => {
     await renderApp('/crescent');
     mockIsBroken = false;
 

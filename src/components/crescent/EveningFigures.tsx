@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ConjunctionEvening } from '@/domain/crescent/evening-summary';
+import type { ConjunctionEvening } from '@/domain/crescent/evening';
 import {
   getDisplayedMoonsetMs,
   getPrimaryGeometry,

@@ -77,7 +77,7 @@ export function EveningHero({
       {hasDiagram ? (
         <HorizonDiagram evening={evening} timeZone={place.timeZone} />
       ) : (
-        <SkyPicture evening={evening} />
+        <SkyPicture evening={evening} latitudeDeg={place.lat} />
       )}
     </View>
   );

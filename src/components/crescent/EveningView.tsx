@@ -50,8 +50,8 @@ export const EveningView = memo(function EveningView({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [otherDate, setOtherDate] = useState<CivilDate | null>(null);
-  const selectDate = (nextDate: CivilDate) =>
-    setOtherDate(countDaysBetween(today, nextDate) === 0 ? null : nextDate);
+  const isToday = (civilDate: CivilDate) => countDaysBetween(today, civilDate) === 0;
+  const selectDate = (nextDate: CivilDate) => setOtherDate(isToday(nextDate) ? null : nextDate);
   const date = otherDate ?? today;
   const evening = useCrescentEvening(date, place);
   const upcomingDate = useMemo(
@@ -65,7 +65,7 @@ export const EveningView = memo(function EveningView({
     <Screen edges={[]}>
       <View style={{ backgroundColor, paddingTop: insets.top }}>
         <StackHeader title={t('crescent.title')}>
-          {otherDate && (
+          {!isToday(date) && (
             <RoundButton
               icon="calendar-today"
               surface="plain"

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ConjunctionEvening } from '@/domain/crescent/evening-summary';
+import type { ConjunctionEvening } from '@/domain/crescent/evening';
 import { roundToMinuteMs } from '@/domain/crescent/evening-summary';
 import type { CrescentGeometry } from '@/domain/crescent/geometry';
 import { useFormatter } from '@/hooks/useFormatter';

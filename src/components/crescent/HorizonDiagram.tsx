@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { applyRefraction } from '@/domain/astronomy/refraction';
-import type { ConjunctionEvening } from '@/domain/crescent/evening-summary';
+import type { ConjunctionEvening } from '@/domain/crescent/evening';
 import {
   getPrimaryGeometry,
   hasCrescent,
@@ -25,19 +25,19 @@ const AZIMUTH_LABEL_CLEARANCE = 18;
 const MAX_SKY_LABEL_Y = HORIZON_Y - 42;
 
 /** Returns the position of a label that lies `gap` to the right of `x` for `sign` 1, else to its left. */
-function placeLabelBeside(x: number, sign: number, gap: number) {
+function getLabelPosition(x: number, sign: number, gap: number) {
   return { x: x + sign * gap, anchor: sign > 0 ? 'left' : 'right' } as const;
 }
 
 function AzimuthLabels({ layout: { ticks, width, lowerBody } }: { layout: HorizonLayout }) {
   const { formatAzimuth } = useFormatter();
-  const isClear = (x: number) =>
+  const hasClearance = (x: number) =>
     x > AZIMUTH_LABEL_CLEARANCE &&
     x < width - AZIMUTH_LABEL_CLEARANCE &&
     Math.abs(x - lowerBody.x) > AZIMUTH_LABEL_CLEARANCE;
 
   return ticks
-    .filter(({ x, isMajor }) => isMajor && isClear(x))
+    .filter(({ x, isMajor }) => isMajor && hasClearance(x))
     .map(({ x, azimuthDeg }) => (
       <DrawingLabel key={x} x={x + 2} y={HORIZON_Y + 26} color="textTertiary">
         {formatAzimuth(azimuthDeg)}
@@ -80,8 +80,8 @@ export const HorizonDiagram = memo(function HorizonDiagram({
     ...(isMoonUp ? [t('crescent.diagram.altitude', { angle: altitude })] : []),
     t('crescent.diagram.facing', { direction }),
   ];
-  const upperPlacement = isMoonUp
-    ? placeLabelBeside(upperBody.x, motionSign, MOON_RADIUS + 12)
+  const upperLabelPosition = isMoonUp
+    ? getLabelPosition(upperBody.x, motionSign, MOON_RADIUS + 12)
     : { x: upperBody.x };
   const firstLineY = Math.min(upperBody.y + LINE_HEIGHT, MAX_SKY_LABEL_Y) - 2 * LINE_HEIGHT;
 
@@ -93,7 +93,7 @@ export const HorizonDiagram = memo(function HorizonDiagram({
       {upperLines.map((line, index) => (
         <DrawingLabel
           key={index}
-          {...upperPlacement}
+          {...upperLabelPosition}
           y={firstLineY + index * LINE_HEIGHT}
           variant={index === 0 ? 'subhead' : 'caption'}
           weight={index === 0 ? 'semibold' : 'regular'}
@@ -108,7 +108,7 @@ export const HorizonDiagram = memo(function HorizonDiagram({
         ].map((line, index) => (
           <DrawingLabel
             key={index}
-            {...placeLabelBeside(track.start.x, -motionSign, 12)}
+            {...getLabelPosition(track.start.x, -motionSign, 12)}
             y={track.start.y + (index - 0.6) * LINE_HEIGHT}
             color="mapStarLabel"
           >
@@ -117,7 +117,7 @@ export const HorizonDiagram = memo(function HorizonDiagram({
         ))}
       <AzimuthLabels layout={layout} />
       <DrawingLabel
-        {...placeLabelBeside(lowerBody.x, lowerBody.x <= width / 2 ? 1 : -1, 15)}
+        {...getLabelPosition(lowerBody.x, lowerBody.x <= width / 2 ? 1 : -1, 15)}
         y={lowerBody.y}
         color="textSecondary"
       >

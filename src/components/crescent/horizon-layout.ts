@@ -1,6 +1,6 @@
 /** Positions in the horizon diagram. Azimuth is to scale; heights are limited to stay legible. */
 import { normalizeDegrees, normalizeSignedDegrees } from '@/domain/astronomy/angles';
-import type { ConjunctionEvening } from '@/domain/crescent/evening-summary';
+import type { ConjunctionEvening } from '@/domain/crescent/evening';
 import { isMoonUpAtSunset } from '@/domain/crescent/evening-summary';
 import type { Point } from '@/domain/sky-map/plane';
 
@@ -35,7 +35,7 @@ export interface HorizonLayout {
   isMoonUp: boolean;
   upperBody: Point;
   lowerBody: Point;
-  /** The Moon's way from sunset to moonset. */
+  /** The Moon's path from sunset to moonset. */
   track: { start: Point; end: Point } | null;
   /** 1 when the Moon sets toward the right, as in the northern hemisphere, and otherwise -1. */
   motionSign: 1 | -1;

@@ -3,17 +3,10 @@ import type { Observer } from '../astronomy/observer';
 import type { CivilDate } from '../time/civil-date';
 import { countDaysBetween } from '../time/civil-date';
 import { MS_PER_MINUTE } from '../time/units';
-import type {
-  CrescentEvening,
-  EvaluatedEvening,
-  NoMoonsetEvening,
-  NotPossibleEvening,
-} from './evening';
+import type { ConjunctionEvening, CrescentEvening } from './evening';
 import { findFirstCrescentDate } from './evening';
 import type { CrescentGeometry } from './geometry';
 import { getVerdict } from './verdict';
-
-export type ConjunctionEvening = EvaluatedEvening | NotPossibleEvening | NoMoonsetEvening;
 
 export function roundToMinuteMs(instantMs: number): number {
   return Math.round(instantMs / MS_PER_MINUTE) * MS_PER_MINUTE;

@@ -113,6 +113,15 @@ describe('extreme places', () => {
     expect(evaluateDate('2025-04-30', TROMSO).status).toBe('no_moonset');
   });
 
+  it('finds a first crescent on the fourth date after the conjunction', () => {
+    const { observer, timeZone } = createPlace(59.91, 10.75, 'Europe/Oslo');
+    const conjunctionMs = Date.parse('2028-09-18T18:24Z');
+
+    expect(findFirstCrescentDate(conjunctionMs, observer, timeZone)).toEqual(
+      parseIsoDate('2028-09-22'),
+    );
+  });
+
   it('falls back to the day after the conjunction when no evening allows a sighting', () => {
     const conjunctionMs = Date.parse('2027-06-04T19:40Z');
 

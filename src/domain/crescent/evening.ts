@@ -16,16 +16,16 @@ import { evaluateOdeh, evaluateYallop, isSightingPossible } from './criteria';
 import type { CrescentGeometry } from './geometry';
 import { computeCrescentGeometry } from './geometry';
 
-export type NotPossibleReason = 'before_conjunction' | 'moonset_before_sunset';
+type NotPossibleReason = 'before_conjunction' | 'moonset_before_sunset';
 
-interface NearConjunctionEvening {
+interface ConjunctionEveningBase {
   sunsetMs: number;
   /** The conjunction nearest to sunset, before or after it. */
   conjunctionMs: number;
   atSunset: CrescentGeometry;
 }
 
-export interface EvaluatedEvening extends NearConjunctionEvening {
+export interface EvaluatedEvening extends ConjunctionEveningBase {
   status: 'evaluated';
   moonsetMs: number;
   moonsetAzimuthDeg: number;
@@ -36,16 +36,15 @@ export interface EvaluatedEvening extends NearConjunctionEvening {
   odeh: OdehResult;
 }
 
-export interface NotPossibleEvening extends NearConjunctionEvening {
+export interface NotPossibleEvening extends ConjunctionEveningBase {
   status: 'not_possible';
   reasons: NotPossibleReason[];
-  /** Null, like `lagMinutes`, when the Moon does not set. */
-  moonsetMs: number | null;
+  /** Null when the Moon does not set. */
   lagMinutes: number | null;
 }
 
 /** At high latitude the Moon stays above or below the horizon, so there is no best time. */
-export interface NoMoonsetEvening extends NearConjunctionEvening {
+export interface NoMoonsetEvening extends ConjunctionEveningBase {
   status: 'no_moonset';
 }
 
@@ -64,8 +63,8 @@ export interface NoSunsetEvening {
   isSunUp: boolean;
 }
 
-export type CrescentEvening =
-  EvaluatedEvening | NotPossibleEvening | NoMoonsetEvening | MidMonthEvening | NoSunsetEvening;
+export type ConjunctionEvening = EvaluatedEvening | NotPossibleEvening | NoMoonsetEvening;
+export type CrescentEvening = ConjunctionEvening | MidMonthEvening | NoSunsetEvening;
 
 interface Sunset {
   sunsetMs: number;
@@ -100,6 +99,10 @@ function findSunset(
   return sunsetMs === undefined ? null : { sunsetMs, sunTrack };
 }
 
+function isInCrescentWindow({ sunsetMs }: Sunset, conjunctionMs: number): boolean {
+  return Math.abs(sunsetMs - conjunctionMs) <= CRESCENT_WINDOW_DAYS * MS_PER_DAY;
+}
+
 function selectNearestMs(candidatesMs: number[], instantMs: number): number | null {
   return candidatesMs.sort((a, b) => Math.abs(a - instantMs) - Math.abs(b - instantMs))[0] ?? null;
 }
@@ -109,7 +112,7 @@ function evaluateNearConjunction(
   conjunctionMs: number,
   observer: Observer,
   deltaTSeconds?: number,
-): EvaluatedEvening | NotPossibleEvening | NoMoonsetEvening {
+): ConjunctionEvening {
   const interval = { startMs: sunsetMs - MAX_LAG_MS, endMs: sunsetMs + MAX_LAG_MS };
   const moonTrack = createTrack('moon', interval, observer, deltaTSeconds);
   const moonsetMs = selectNearestMs(findSetsMs(moonTrack, interval), sunsetMs);
@@ -120,15 +123,7 @@ function evaluateNearConjunction(
   if (moonsetMs !== null && moonsetMs < sunsetMs) reasons.push('moonset_before_sunset');
   if (reasons.length > 0) {
     const lagMinutes = moonsetMs === null ? null : (moonsetMs - sunsetMs) / MS_PER_MINUTE;
-    return {
-      status: 'not_possible',
-      reasons,
-      sunsetMs,
-      moonsetMs,
-      lagMinutes,
-      conjunctionMs,
-      atSunset,
-    };
+    return { status: 'not_possible', reasons, sunsetMs, lagMinutes, conjunctionMs, atSunset };
   }
   if (moonsetMs === null) return { status: 'no_moonset', sunsetMs, conjunctionMs, atSunset };
 
@@ -161,10 +156,10 @@ export function findFirstCrescentDate(
   deltaTSeconds?: number,
 ): CivilDate {
   const conjunctionDate = toCivilDate(conjunctionMs, timeZone);
-  for (let dayOffset = 0; dayOffset < CRESCENT_WINDOW_DAYS; dayOffset++) {
+  for (let dayOffset = 0; dayOffset <= CRESCENT_WINDOW_DAYS; dayOffset++) {
     const date = addDays(conjunctionDate, dayOffset);
     const sunset = findSunset(date, observer, timeZone, deltaTSeconds);
-    if (!sunset) continue;
+    if (!sunset || !isInCrescentWindow(sunset, conjunctionMs)) continue;
     const evening = evaluateNearConjunction(sunset, conjunctionMs, observer, deltaTSeconds);
     if (evening.status === 'evaluated' && isSightingPossible(evening.yallop, evening.odeh)) {
       return date;
@@ -189,7 +184,7 @@ export function evaluateCrescentEvening(
 
   const { sunsetMs } = sunset;
   const conjunctionMs = findNearestConjunctionMs(sunsetMs, deltaTSeconds);
-  if (Math.abs(sunsetMs - conjunctionMs) <= CRESCENT_WINDOW_DAYS * MS_PER_DAY) {
+  if (isInCrescentWindow(sunset, conjunctionMs)) {
     return evaluateNearConjunction(sunset, conjunctionMs, observer, deltaTSeconds);
   }
 
