@@ -17,7 +17,7 @@ export async function searchCitiesOnline(
       name: city.name.slice(0, PLACE_LIMITS.nameLength.max),
       lat: city.lat,
       lon: city.lon,
-      elevationM: city.elevationM ?? 0,
+      elevationM: city.elevationM,
       timeZone: city.timeZone,
       countryCode: city.country,
       source: 'search',

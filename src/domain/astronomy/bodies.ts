@@ -1,12 +1,4 @@
-export const PLANET_IDS = [
-  'mercury',
-  'venus',
-  'mars',
-  'jupiter',
-  'saturn',
-  'uranus',
-  'neptune',
-] as const;
+const PLANET_IDS = ['mercury', 'venus', 'mars', 'jupiter', 'saturn', 'uranus', 'neptune'] as const;
 export const BODY_IDS = ['sun', 'moon', ...PLANET_IDS] as const;
 
 export type PlanetId = (typeof PLANET_IDS)[number];

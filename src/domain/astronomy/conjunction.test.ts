@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 
+import { anyInstantMs } from '../../../tests/reference-sky';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../time/units';
 import { findNearestConjunctionMs, findNextConjunctionMs } from './conjunction';
-
-const instantArbitrary = fc.integer({ min: Date.UTC(1926, 0), max: Date.UTC(2128, 0) });
 
 it('finds the new moon of February 1977 (Meeus, example 49.a)', () => {
   const conjunctionMs = findNearestConjunctionMs(Date.parse('1977-02-10T00:00Z'), 0);
@@ -13,7 +12,7 @@ it('finds the new moon of February 1977 (Meeus, example 49.a)', () => {
 
 it('advances by one lunation from a conjunction', () => {
   fc.assert(
-    fc.property(instantArbitrary, (instantMs) => {
+    fc.property(anyInstantMs, (instantMs) => {
       const conjunctionMs = findNextConjunctionMs(instantMs);
       const lengthDays = (findNextConjunctionMs(conjunctionMs) - conjunctionMs) / MS_PER_DAY;
       expect(findNextConjunctionMs(conjunctionMs - 1)).toBe(conjunctionMs);
@@ -25,7 +24,7 @@ it('advances by one lunation from a conjunction', () => {
 
 it('switches the nearest conjunction halfway through a lunation', () => {
   fc.assert(
-    fc.property(instantArbitrary, (instantMs) => {
+    fc.property(anyInstantMs, (instantMs) => {
       const firstMs = findNextConjunctionMs(instantMs);
       const secondMs = findNextConjunctionMs(firstMs);
       const midpointMs = (firstMs + secondMs) / 2;

@@ -1,17 +1,16 @@
 import fc from 'fast-check';
 
+import { anyInstantMs, RIYADH } from '../../../tests/reference-sky';
 import { MS_PER_HOUR } from '../time/units';
 import { toHorizonVector } from './coordinates';
 import { computePosition } from './positions';
 import { createHorizontalTrack } from './track';
 import { computeSeparationDeg } from './vector';
 
-const RIYADH = { latitudeDeg: 24.7, longitudeDeg: 46.7, elevationM: 600 };
-
 it('interpolates the Moon to 0.5″ over an interval of any length', () => {
   fc.assert(
     fc.property(
-      fc.integer({ min: Date.UTC(1926, 0), max: Date.UTC(2128, 0) }),
+      anyInstantMs,
       fc.integer({ min: 1, max: 100 }),
       fc.integer({ min: 0, max: 100 }),
       (startMs, lengthHours, percentage) => {
