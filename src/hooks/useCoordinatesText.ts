@@ -12,8 +12,8 @@ export function useCoordinatesText({ lat, lon }: Coordinates): string {
 
   return t('places.coordinates', {
     lat: formatDegrees(Math.abs(lat), 2),
-    latHemisphere: t(`cardinals.${getHemisphere('lat', lat)}`),
+    latHemisphere: t(`compassPoints.short.${getHemisphere('lat', lat)}`),
     lon: formatDegrees(Math.abs(lon), 2),
-    lonHemisphere: t(`cardinals.${getHemisphere('lon', lon)}`),
+    lonHemisphere: t(`compassPoints.short.${getHemisphere('lon', lon)}`),
   });
 }

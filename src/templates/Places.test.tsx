@@ -14,6 +14,12 @@ describe('Places', () => {
     expect(getRow('Casablanca')).toHaveTextContent(/33\.57° N, 7\.59° W16:30/);
   });
 
+  it.each(['ar', 'fa'] as const)('names the hemispheres in full in %s', async (language) => {
+    await renderApp('/places', { language });
+
+    expect(screen.getByRole('radio')).toHaveTextContent(/شمال.*شرق/);
+  });
+
   it('activates the place that is tapped', async () => {
     await renderApp('/places', { places: ['riyadh', 'cairo'] });
 
@@ -55,6 +61,24 @@ describe('Places', () => {
 
     expect(screen.getByText('Location services are off')).toBeOnTheScreen();
     expect(getRow('Riyadh')).toHaveTextContent(/24\.70° N/);
+  });
+
+  it('moves the notifications with a refreshed fix', async () => {
+    const { notifications } = await renderApp('/places', {
+      places: ['casablanca'],
+      placeSource: 'gps',
+      location: 'riyadh',
+      method: 'UmmAlQura',
+      notify: ['fajr'],
+      now: '2027-02-20T03:00+03:00',
+    });
+    await pressControl('Options for Casablanca');
+
+    await pressControl('Update to my current location');
+
+    expect(notifications.getPendingRequests()[0].instantMs).toBe(
+      Date.parse('2027-02-20T05:05+03:00'),
+    );
   });
 
   it('changes only the name when a place is renamed', async () => {
