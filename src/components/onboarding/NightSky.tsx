@@ -51,7 +51,7 @@ function projectSky() {
 
 /** Fills its parent with the real winter sky, fading into the screen at the bottom. */
 export const NightSky = memo(function NightSky() {
-  const { colors, isRedMode } = useTheme();
+  const { adaptColor, colors, isRedMode } = useTheme();
   const { brightStars, faintStarPaths, milkyWayPoints } = useMemo(() => projectSky(), []);
   const skyId = useSvgId();
   const fadeId = useSvgId();
@@ -81,7 +81,12 @@ export const NightSky = memo(function NightSky() {
             <Glow key={point.x} {...point} radius={95} color={colors.mapLine} opacity={0.11} />
           ))}
         {faintStarPaths.map(({ path, color, opacity }) => (
-          <Path key={`${color} ${opacity}`} d={path} fill={color} fillOpacity={opacity} />
+          <Path
+            key={`${color} ${opacity}`}
+            d={path}
+            fill={adaptColor(color)}
+            fillOpacity={opacity}
+          />
         ))}
         {brightStars.map((star) => (
           <StarMark key={star.hip} x={star.x} y={star.y} star={star} zoom={STAR_ZOOM} />
