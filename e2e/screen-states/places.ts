@@ -8,7 +8,7 @@ const pressButton = (page: Page, name: string, exact = true) =>
 
 const expandFirstPlace = (page: Page) => page.locator('[aria-expanded=false]').first().click();
 
-async function searchOnline(page: Page, t: Translate) {
+async function submitSearch(page: Page, t: Translate) {
   await page.getByRole('searchbox').fill('Wadi Rum');
   await pressButton(page, t('places.search.submit'));
 }
@@ -56,7 +56,7 @@ export const screenStates: ScreenState[] = [
     name: 'place-form-error',
     path: '/places/new',
     prepareState: async (page, t) => {
-      await searchOnline(page, t);
+      await submitSearch(page, t);
       await page
         .getByRole('textbox', { name: t('places.form.name'), exact: true })
         .fill('Wadi Rum');

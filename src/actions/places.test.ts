@@ -18,7 +18,7 @@ describe('savePlace', () => {
 });
 
 describe('saveGpsPlace', () => {
-  it('updates a GPS place at the same spot and keeps its name', async () => {
+  it('updates a GPS place within 1 km and keeps its name', async () => {
     const services = await startApp({ places: [] });
     savePlace(services, { ...getSamplePlace('riyadh'), name: 'Home', source: 'gps' });
 

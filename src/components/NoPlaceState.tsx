@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
@@ -8,7 +8,7 @@ import { AddGpsPlaceButton } from './places/AddGpsPlaceButton';
 
 interface NoPlaceStateProps {
   /** The screen's instrument in grey outline. */
-  illustration: ReactNode;
+  illustration: ReactElement;
   /** Says why the screen needs a place. */
   message: string;
 }
@@ -18,7 +18,7 @@ export function NoPlaceState({ illustration, message }: NoPlaceStateProps) {
   const router = useRouter();
 
   return (
-    <EmptyState illustration={<>{illustration}</>} title={t('places.add')} message={message}>
+    <EmptyState illustration={illustration} title={t('places.add')} message={message}>
       <AddGpsPlaceButton variant="primary" />
       <Button
         variant="secondary"

@@ -19,7 +19,7 @@ type OnlineSearch = OnlineSearchResult | { status: 'idle' | 'pending' };
 
 /**
  * Filters the bundled cities by `query`; a blank query lists those in the device's time zone.
- * Only `searchOnline` reaches the server.
+ * Only `submitSearch` reaches the server.
  */
 export function useCitySearch() {
   const services = useServices();
@@ -50,7 +50,7 @@ export function useCitySearch() {
     setOnlineSearch({ status: 'idle' });
   }
 
-  async function searchOnline() {
+  async function submitSearch() {
     const requestId = ++currentRequestId.current;
     setOnlineSearch({ status: 'pending' });
     const result = await searchCitiesOnline(services, query);
@@ -63,6 +63,6 @@ export function useCitySearch() {
     drafts,
     onlineStatus: onlineSearch.status,
     changeQuery,
-    searchOnline,
+    submitSearch,
   };
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import type { PlaceDraft } from '@/domain/places/place';
 import type { PrayerName } from '@/domain/prayer/prayer-settings';
 import { mapPrayers } from '@/domain/prayer/prayer-settings';
 import type { CalculationSettings } from '@/domain/prayer/prayer-times';
@@ -17,23 +18,28 @@ interface PrayerTimePreview {
   timeTexts: Record<PrayerName, string>;
 }
 
+/** Returns a function that formats today's times for any place and settings, saved or not. */
+export function usePreviewFormatter() {
+  const { t } = useTranslation();
+  const { formatTime, isolateValue } = useFormatter();
+  const nowMs = useNow();
+
+  return (place: PlaceDraft, settings: CalculationSettings): PrayerTimePreview => {
+    const { timesMs } = calculatePrayerDay(place, toCivilDate(nowMs, place.timeZone), settings);
+    return {
+      title: t('settings.todayInPlace', { place: isolateValue(place.name) }),
+      timeTexts: mapPrayers((name) => formatTime(timesMs[name], place.timeZone)),
+    };
+  };
+}
+
 /** Returns today's times under the user's settings with `overrides`, or null without a place. */
 export function usePrayerTimePreview(
   overrides: Partial<CalculationSettings> = {},
 ): PrayerTimePreview | null {
-  const { t } = useTranslation();
-  const { formatTime, isolateValue } = useFormatter();
+  const formatPreview = usePreviewFormatter();
   const place = useActivePlace();
   const settings = usePrayerSettingsStore((store) => store.settings);
-  const nowMs = useNow();
-  if (!place) return null;
 
-  const { timesMs } = calculatePrayerDay(place, toCivilDate(nowMs, place.timeZone), {
-    ...settings,
-    ...overrides,
-  });
-  return {
-    title: t('settings.todayInPlace', { place: isolateValue(place.name) }),
-    timeTexts: mapPrayers((name) => formatTime(timesMs[name], place.timeZone)),
-  };
+  return place && formatPreview(place, { ...settings, ...overrides });
 }

@@ -187,10 +187,10 @@ describe('About', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it("shows a licence's full text", async () => {
+  it("shows a license's full text", async () => {
     await openSetting(/About Samt/);
 
-    await pressControl(/Licences/);
+    await pressControl(/Licenses/);
     await pressControl(/d3-celestial/);
 
     expect(screen.getByText(/Olaf Frohn.*POSSIBILITY OF SUCH DAMAGE/)).toBeOnTheScreen();

@@ -5,21 +5,18 @@ import { AppText } from '@/components/AppText';
 import type { PlaceDraft } from '@/domain/places/place';
 import type { PrayerSettings } from '@/domain/prayer/prayer-settings';
 import { PRAYER_NAMES } from '@/domain/prayer/prayer-settings';
-import { calculatePrayerDay } from '@/domain/prayer/prayer-times';
-import { toCivilDate } from '@/domain/time/time-zone';
-import { useFormatter } from '@/hooks/useFormatter';
-import { useNow } from '@/hooks/useNow';
+import { usePreviewFormatter } from '@/hooks/usePrayerTimePreview';
 
 /** Today's times by the selected method, for comparison with the local mosque's. */
 export function TimesPreview({ place, settings }: { place: PlaceDraft; settings: PrayerSettings }) {
   const { t } = useTranslation();
-  const { formatTime, isolateValue } = useFormatter();
-  const { timesMs } = calculatePrayerDay(place, toCivilDate(useNow(), place.timeZone), settings);
+  const formatPreview = usePreviewFormatter();
+  const { title, timeTexts } = formatPreview(place, settings);
 
   return (
     <View className="mx-5 mb-2 gap-3 rounded-card border border-border bg-surface-raised p-4">
       <AppText variant="subhead" weight="medium" color="textSecondary">
-        {t('onboarding.method.preview', { name: isolateValue(place.name) })}
+        {title}
       </AppText>
       <View className="flex-row flex-wrap gap-y-2.5">
         {PRAYER_NAMES.map((name) => (
@@ -27,7 +24,7 @@ export function TimesPreview({ place, settings }: { place: PlaceDraft; settings:
             <AppText variant="caption" color="textTertiary">
               {t(`prayers.${name}`)}
             </AppText>
-            <AppText weight="medium">{formatTime(timesMs[name], place.timeZone)}</AppText>
+            <AppText weight="medium">{timeTexts[name]}</AppText>
           </View>
         ))}
       </View>

@@ -19,7 +19,7 @@ interface CitySearchProps {
 
 export function CitySearch({ isInitiallyOpen, onSelect }: CitySearchProps) {
   const { t } = useTranslation();
-  const { query, isQueryBlank, drafts, onlineStatus, changeQuery, searchOnline } = useCitySearch();
+  const { query, isQueryBlank, drafts, onlineStatus, changeQuery, submitSearch } = useCitySearch();
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
 
   function selectCity(draft: PlaceDraft) {
@@ -43,7 +43,7 @@ export function CitySearch({ isInitiallyOpen, onSelect }: CitySearchProps) {
               variant="link"
               label={t('places.search.submit')}
               isBusy={onlineStatus === 'pending'}
-              onPress={() => void searchOnline()}
+              onPress={() => void submitSearch()}
               className="me-3.5"
             />
           )

@@ -38,7 +38,7 @@ export function PlaceTextFields({ form }: { form: PlaceFormController }) {
         onChangeText={(text) => form.editField('elevationM', text)}
         accessory={
           <AppText color="textTertiary" className="me-3.5">
-            {t('places.form.metres')}
+            {t('places.form.meters')}
           </AppText>
         }
       />

@@ -3,7 +3,7 @@ import { DECIMAL_PATTERN, normalizeNumericText, parseDecimal } from './numeric-t
 
 export type ElevationError = 'notElevation' | 'ambiguousSeparator';
 
-const METRE_SUFFIX = / ?(?:m|m[eè]tres?|meters?|م|متر|מ['\u05f3]?|מטר|מטרים)\.?$/;
+const METER_SUFFIX = / ?(?:m|m[eè]tres?|meters?|م|متر|מ['\u05f3]?|מטר|מטרים)\.?$/;
 const SIGN_PREFIX = /^[+-] ?/;
 /** Thousands grouped by a comma, a space or the Arabic thousands separator. */
 const THOUSANDS_GROUP = /^([1-9]\d{0,2})[, \u066c](?=\d{3}(?:\D|$))/;
@@ -17,7 +17,7 @@ export function parseElevation(text: string): ParseResult<number, ElevationError
   if (normalizedText === '') return { isValid: true, value: 0 };
 
   const magnitudeText = normalizedText
-    .replace(METRE_SUFFIX, '')
+    .replace(METER_SUFFIX, '')
     .replace(SIGN_PREFIX, '')
     .replace(THOUSANDS_GROUP, '$1');
   if (!DECIMAL.test(magnitudeText)) return { isValid: false, cause: 'notElevation' };
