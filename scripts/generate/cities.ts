@@ -88,6 +88,11 @@ function listSpellings(row: SourceRow, geoName: GeoName, allDisplayNames: Set<st
     .filter((name) => initials.has(name[0]) && !allDisplayNames.has(name));
 }
 
+/** Compound names are often typed as one word, especially in Arabic and Persian. */
+function listJoinedNames(names: City['names']): string[] {
+  return Object.values(names).map((name) => name.replace(/[ -]/g, ''));
+}
+
 export function generateCities(): void {
   const rows = readCsv<SourceColumn>(path.join(__dirname, 'sources/cities.csv'));
   const geoNames = readGeoNames();
@@ -104,7 +109,9 @@ export function generateCities(): void {
       ...Object.values(names),
       ...row.aliases.split(';'),
       geoName.name,
-      ...(isHomeCountry ? listSpellings(row, geoName, allDisplayNames) : []),
+      ...(isHomeCountry
+        ? [...listJoinedNames(names), ...listSpellings(row, geoName, allDisplayNames)]
+        : []),
     ]);
     const city: City = {
       names,

@@ -51,6 +51,8 @@ describe('city search', () => {
     ['Ramallah', ['رام الله', 'ramallah']],
     ['Khobar', ['Al-Khobar', 'AlKhobar']],
     ['Rabak', ['ربك']],
+    ['Abu Dhabi', ['abudhabi', 'أبو ظبي', 'ابوظبي']],
+    ['Deir al-Balah', ['دير البلح', 'ديرالبلح']],
     ['Kashan', ['کاشان', 'kashan']],
     ['Eslamshahr', ['اسلامشهر', 'اسلام شهر']],
     ['Mazar-i-Sharif', ['مزار شریف', 'Mazar-e Sharif']],
