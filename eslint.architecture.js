@@ -31,6 +31,8 @@ const FRAMEWORK_IMPORTS = {
   message: 'src/domain is pure TypeScript.',
 };
 
+const UNMIRRORED_CLASS_PATTERN = /\b(rtl:|ltr:|text-start|text-end|space-x-|[mp][lr]-)/;
+
 const PHONE_SYNTAX = [
   {
     selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
@@ -45,8 +47,7 @@ const PHONE_SYNTAX = [
     message: 'Format with src/i18n, whose output does not depend on the operating system.',
   },
   {
-    selector:
-      "JSXAttribute[name.name='className'] Literal[value=/\\b(rtl:|ltr:|text-start|text-end|space-x-|[mp][lr]-)/]",
+    selector: `JSXAttribute[name.name=/[cC]lassName$/] :matches(Literal[value=${UNMIRRORED_CLASS_PATTERN}], TemplateElement[value.raw=${UNMIRRORED_CLASS_PATTERN}])`,
     message: 'This class does not mirror on a phone; use ms-, me-, ps-, pe-, gap- or text-left.',
   },
 ];

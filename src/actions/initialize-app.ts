@@ -20,7 +20,7 @@ export async function initializeApp(services: Services): Promise<InitializationR
 
 /**
  * Removes the values that cannot be read and keeps the rest. Onboarding then runs again, so that
- * a default never takes the place of the user's prayer method unnoticed.
+ * a default never replaces the user's prayer method unnoticed.
  */
 export async function discardUnreadableData(services: Services): Promise<InitializationResult> {
   const unreadableKeys = await hydrateStores(services.storage);

@@ -1,5 +1,5 @@
 import type { TextProps } from 'react-native';
-import { Text } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, Text } from 'react-native';
 
 import { getScript } from '@/domain/language';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -18,6 +18,7 @@ export interface AppTextProps extends TextProps {
   weight?: FontWeight;
   color?: ColorToken;
   align?: keyof typeof ALIGN_CLASSES;
+  'aria-live'?: 'polite';
 }
 
 export function AppText({
@@ -27,6 +28,8 @@ export function AppText({
   align = 'start',
   className = '',
   style,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
   children,
   ...textProps
 }: AppTextProps) {
@@ -36,12 +39,30 @@ export function AppText({
     typeof children === 'string' ? detectScript(children, languageScript) : languageScript;
   const { fontSize, lineHeight, weight: variantWeight } = getTypeStyle(variant, textScript);
   const fontFamily = getFontFamily(textScript, weight ?? variantWeight);
+  const textStyle = {
+    color: colors[color],
+    fontFamily,
+    fontSize,
+    lineHeight,
+    ...StyleSheet.flatten(style),
+  };
+  const maxScale = maxFontSizeMultiplier ?? getMaxFontScale(textStyle.fontSize);
+  // Android applies maxFontSizeMultiplier to fontSize but not to lineHeight.
+  const isScaleClamped =
+    allowFontScaling && Platform.OS === 'android' && PixelRatio.getFontScale() > maxScale;
+  const clampedStyle = isScaleClamped && {
+    fontSize: textStyle.fontSize * maxScale,
+    lineHeight: textStyle.lineHeight * maxScale,
+  };
 
   return (
     <Text
       className={`${ALIGN_CLASSES[align]} ${className}`}
-      style={[{ color: colors[color], fontFamily, fontSize, lineHeight }, style]}
-      maxFontSizeMultiplier={getMaxFontScale(fontSize)}
+      style={[textStyle, clampedStyle]}
+      allowFontScaling={allowFontScaling && !isScaleClamped}
+      maxFontSizeMultiplier={maxScale}
+      // Unlike View, Text does not translate aria-live into the native prop.
+      accessibilityLiveRegion={textProps['aria-live']}
       {...textProps}
     >
       {children}

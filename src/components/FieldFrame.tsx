@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -21,6 +23,7 @@ export function FieldFrame({
   children,
 }: FieldFrameProps) {
   const validBorderClassName = isFocused ? 'border-accent' : 'border-border-strong';
+  useAnnouncement(error);
 
   return (
     <View className={`gap-1.5 ${className}`}>

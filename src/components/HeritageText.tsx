@@ -1,5 +1,4 @@
 import { HERITAGE_FONT_FAMILY } from '@/theme/fonts';
-import { getMaxFontScale } from '@/theme/typography';
 
 import type { AppTextProps } from './AppText';
 import { AppText } from './AppText';
@@ -18,7 +17,6 @@ export function HeritageText({ fontSize, style, ...textProps }: HeritageTextProp
     <AppText
       color="heritage"
       accessibilityLanguage="ar"
-      maxFontSizeMultiplier={getMaxFontScale(fontSize)}
       style={[{ fontFamily: HERITAGE_FONT_FAMILY, fontSize, lineHeight }, style]}
       {...textProps}
     />

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -26,6 +28,7 @@ export function InlineNotice({
   className = '',
 }: InlineNoticeProps) {
   const isWarning = tone === 'warning';
+  useAnnouncement(isWarning ? title : undefined);
 
   return (
     <View

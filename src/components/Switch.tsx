@@ -4,16 +4,16 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useDirection } from '@/hooks/useLanguage';
 import { TIMINGS } from '@/theme/motion';
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 
 /**
- * The picture of a switch; its row is the control. The system's switch cannot be drawn wholly in
- * red.
+ * Draws a switch's state; `SwitchRow` handles the press. The system's switch cannot be drawn
+ * wholly in red.
  */
 export function Switch({ isOn }: { isOn: boolean }) {
-  const travel = useDirection() === 'rtl' ? -THUMB_TRAVEL : THUMB_TRAVEL;
+  const offsetX = useDirection() === 'rtl' ? -THUMB_OFFSET : THUMB_OFFSET;
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? travel : 0, TIMINGS.fade) }],
+    transform: [{ translateX: withTiming(isOn ? offsetX : 0, TIMINGS.fade) }],
   }));
 
   return (

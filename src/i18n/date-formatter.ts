@@ -42,11 +42,20 @@ export function createDateFormatter(locale: Locale, t: TFunction) {
     return t(`calendar.hijriMonths.${month as MonthNumber}`);
   }
 
+  /** French writes the first day of a month as an ordinal. */
+  function formatDay(day: number): string {
+    return day === 1 ? t('calendar.date.firstDay') : String(day);
+  }
+
   function formatDate(
     date: CivilDate,
     { width = 'long', hasWeekday, hasYear }: DateFormat = {},
   ): string {
-    const parts = { day: date.day, month: formatMonth(date.month, width), year: date.year };
+    const parts = {
+      day: formatDay(date.day),
+      month: formatMonth(date.month, width),
+      year: date.year,
+    };
     const dateText = t(hasYear ? 'calendar.date.withYear' : 'calendar.date.withoutYear', parts);
     if (!hasWeekday) return dateText;
     return t('calendar.date.withWeekday', { weekday: formatWeekday(date, width), date: dateText });
@@ -60,7 +69,7 @@ export function createDateFormatter(locale: Locale, t: TFunction) {
     { year, month, day }: { year: number; month: number; day: number },
     { hasYear }: Pick<DateFormat, 'hasYear'> = {},
   ): string {
-    const parts = { day, month: formatHijriMonth(month), year };
+    const parts = { day: formatDay(day), month: formatHijriMonth(month), year };
     return t(hasYear ? 'calendar.date.withYear' : 'calendar.date.withoutYear', parts);
   }
 

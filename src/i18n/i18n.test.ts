@@ -44,6 +44,24 @@ describe('formatDate', () => {
   });
 });
 
+describe('the first day of a month', () => {
+  it.each([
+    ['fr', '1er mars'],
+    ['en', '1 March'],
+    ['ar', '١ مارس'],
+  ])('is written in %s as %s', (language, expectedText) => {
+    expect(activateLocale(language).formatDate({ year: 2027, month: 3, day: 1 })).toBe(
+      expectedText,
+    );
+  });
+
+  it('is an ordinal in a French Hijri date', () => {
+    expect(activateLocale('fr').formatHijriDate({ year: 1448, month: 9, day: 1 })).toBe(
+      '1er ramadan',
+    );
+  });
+});
+
 describe('formatDuration', () => {
   it.each([
     [2, 'دقيقتين'],

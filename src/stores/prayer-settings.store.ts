@@ -43,7 +43,7 @@ interface PrayerSettingsMutators {
 
 const createLimitSchema = (limit: number) => z.int().min(-limit).max(limit);
 
-/** No field has a fallback: a default in place of a damaged value would shift times unnoticed. */
+/** No field has a fallback: a default in place of an invalid value would shift times unnoticed. */
 const settingsSchema = z.object({
   method: z.enum(METHOD_IDS),
   asrSchool: z.enum(ASR_SCHOOLS),

@@ -39,7 +39,7 @@ const DEFAULTS: Preferences = {
 
 export const usePreferencesStore = createPersistedStore<Preferences, PreferencesMutators>({
   storageKey: 'samt.preferences',
-  // A damaged field takes its default and costs no other field.
+  // An invalid field takes its default; the other fields keep their values.
   schema: z.object({
     language: z.enum(LANGUAGES).nullable().catch(DEFAULTS.language),
     redMode: z.boolean().catch(DEFAULTS.redMode),

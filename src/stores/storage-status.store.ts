@@ -14,6 +14,8 @@ export const useStorageStatusStore = create<StorageStatusStore>()((set) => ({
   dataGeneration: 0,
   recordWriteResult: (key, isSaved) =>
     set(({ unsavedKeys }) => {
+      // A new array would reopen a dismissed notice.
+      if (isSaved && !unsavedKeys.includes(key)) return { unsavedKeys };
       const otherKeys = unsavedKeys.filter((unsavedKey) => unsavedKey !== key);
       return { unsavedKeys: isSaved ? otherKeys : [...otherKeys, key] };
     }),

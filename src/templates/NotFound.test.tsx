@@ -12,8 +12,16 @@ describe('an unknown route', () => {
   it('leads to Today', async () => {
     await renderApp('/unknown');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Try again from Today' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Go to Today' }));
 
     expect(screen).toHavePathname('/');
+  });
+
+  it('leads to Onboarding on a new install', async () => {
+    await renderApp('/unknown', { places: undefined });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Go to Today' }));
+
+    expect(screen).toHavePathname('/onboarding');
   });
 });

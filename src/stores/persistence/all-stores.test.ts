@@ -43,7 +43,7 @@ describe('data stored in format version 1', () => {
   ];
 
   it.each(stores.map((store) => [store.storageKey, store]))(
-    'opens whole: %s',
+    'loads every field of %s',
     async (key, store) => {
       await hydrateStores(storage);
 
@@ -52,8 +52,8 @@ describe('data stored in format version 1', () => {
   );
 });
 
-describe('damaged data', () => {
-  it('keeps the valid rows around a damaged one', async () => {
+describe('invalid data', () => {
+  it('keeps the valid rows around an invalid one', async () => {
     await storeState(PLACES_KEY, { places: [RIYADH, { ...FES, lat: 134 }, null, AT_SEA] });
 
     await hydrateStores(storage);
@@ -61,7 +61,7 @@ describe('damaged data', () => {
     expect(getPlaceNames()).toEqual([RIYADH.name, AT_SEA.name]);
   });
 
-  it('activates the oldest place when the active row is damaged', async () => {
+  it('activates the oldest place when the active row is invalid', async () => {
     await storeState(PLACES_KEY, {
       places: [RIYADH, { ...FES, timeZone: 'Mars/Olympus' }, AT_SEA],
     });
@@ -71,7 +71,7 @@ describe('damaged data', () => {
     expect(selectActivePlace(usePlacesStore.getState()).name).toBe(RIYADH.name);
   });
 
-  it('keeps the other preferences when one is damaged', async () => {
+  it('keeps the other preferences when one is invalid', async () => {
     await storeState('samt.preferences', {
       ...storedValues['samt.preferences'].state,
       redMode: 'yes',
@@ -132,6 +132,22 @@ describe('a failed write', () => {
 
   it('is reported', () => {
     expect(useStorageStatusStore.getState().unsavedKeys).toEqual([PLACES_KEY]);
+  });
+
+  it('is not reported again when another key is saved', async () => {
+    const { unsavedKeys } = useStorageStatusStore.getState();
+    storage.setMode('working');
+
+    usePreferencesStore.getState().setRedMode(true);
+    await waitForWrites();
+
+    expect(useStorageStatusStore.getState().unsavedKeys).toBe(unsavedKeys);
+  });
+
+  it('is no longer reported after the stores are cleared', async () => {
+    await clearStores(storage);
+
+    expect(useStorageStatusStore.getState().unsavedKeys).toEqual([]);
   });
 
   it('is saved by a retry', async () => {

@@ -31,10 +31,13 @@ export function retryFailedWrites(): void {
 
 /** Resets every persisted store in memory, then removes every key. Rejects when a removal fails. */
 export async function clearStores(storage: KeyValueStorage): Promise<void> {
-  useStorageStatusStore.getState().startDataGeneration();
+  const { startDataGeneration, recordWriteResult } = useStorageStatusStore.getState();
+  startDataGeneration();
   for (const store of PERSISTED_STORES) store.resetState();
   await waitForWrites();
 
   const keys = await storage.getAllKeys();
   await Promise.all(keys.map((key) => storage.removeItem(key)));
+  // A missing key loads as the initial state, so a failed write of that state has lost nothing.
+  for (const store of PERSISTED_STORES) recordWriteResult(store.storageKey, true);
 }
