@@ -29,6 +29,11 @@ const states: ScreenState[] = [
     prepareState: scrollToHeading('mansionDetail.almanac.title'),
   },
   {
+    name: 'mansion-detail-stars',
+    path: '/mansions/3',
+    prepareState: scrollToHeading('mansionDetail.stars.own'),
+  },
+  {
     name: 'mansion-detail-story',
     path: '/mansions/4',
     prepareState: scrollToHeading('detail.story'),

@@ -8,7 +8,7 @@ import { layOutMansionChart } from '@/domain/star-chart/mansion-chart';
 import { layOutMansionInset } from '@/domain/star-chart/mansion-inset';
 import { containsBox, overlapsBox } from '@/domain/star-chart/shapes';
 import { applyLocale, i18n } from '@/i18n/i18n';
-import { loadMansionText } from '@/i18n/load-heritage-texts';
+import { loadMansionText, loadStarText } from '@/i18n/load-heritage-texts';
 
 import { estimateTextSize } from '../graphics/estimate-text-size';
 import { layOutMansionLabels } from './mansion-chart-labels';
@@ -50,6 +50,11 @@ describe.each(CASES)('the labels of the 28 charts in %s at a width of %d', (lang
     expect(
       charts.flatMap(({ labels }) => labels.filter(({ box }) => !containsBox(bounds, box))),
     ).toEqual([]);
+  });
+
+  it('omit Alniyat beside mansion 17, where it would be read as the name of Antares', () => {
+    const { labels } = charts.find(({ index }) => index === 17);
+    expect(labels.map(({ text }) => text)).not.toContain(loadStarText(80112, language).name);
   });
 
   it('name both neighbours', () => {

@@ -9,7 +9,7 @@ import { listPositionsAround } from '@/domain/star-chart/label-layout';
 import type { Disc } from '@/domain/star-chart/shapes';
 import { getDiscBox } from '@/domain/star-chart/shapes';
 import type { ChartStar, StarField, StarFigure } from '@/domain/star-chart/star-field';
-import { loadConstellationText } from '@/i18n/load-heritage-texts';
+import { loadConstellationText, loadStarText } from '@/i18n/load-heritage-texts';
 import { findStarName, getSkyObjectName } from '@/i18n/sky-object-name';
 
 import type { LabelStyle, TextLabel } from '../graphics/text-label';
@@ -28,6 +28,8 @@ const STAR_CLEARANCE = 4;
 const MAX_PROMINENT_MAGNITUDE = 3.6;
 const MAX_AVOIDED_MAGNITUDE = 4.6;
 const MAX_STAR_NAME_COUNT = 4;
+/** The label of a star closer than this to a brighter one would be read as the brighter star's. */
+const MIN_LABELED_STAR_DISTANCE = 32;
 
 export function createDiscLabel(text: string, style: LabelStyle, disc: Disc): TextLabel {
   return createTextLabel(text, style, (size) => listPositionsAround(disc, size));
@@ -76,7 +78,14 @@ function hasUnrelatedMansionName(hip: number): boolean {
   );
 }
 
-/** Labels the brightest named stars outside `figure`. */
+function hasBrighterNeighbor(star: ChartStar, stars: readonly ChartStar[]): boolean {
+  return stars.some(
+    (other) =>
+      other.magnitude < star.magnitude && getDistance(star, other) < MIN_LABELED_STAR_DISTANCE,
+  );
+}
+
+/** Labels the brightest stars outside `figure` that have a story. */
 export function listFieldStarLabels(
   field: StarField,
   figure: StarFigure,
@@ -92,10 +101,10 @@ export function listFieldStarLabels(
       !figure.stars.some((star) => star.hip === hip),
   );
   return excludeCoveredStars(stars, discs)
-    .filter((star) => !hasUnrelatedMansionName(star.hip))
+    .filter((star) => !hasUnrelatedMansionName(star.hip) && !hasBrighterNeighbor(star, stars))
     .flatMap((star) => {
-      const name = findStarName(star.hip, language);
-      return name === null ? [] : createDiscLabel(name, LABEL_STYLES.star, getStarDisc(star));
+      const text = loadStarText(star.hip, language);
+      return text ? createDiscLabel(text.name, LABEL_STYLES.star, getStarDisc(star)) : [];
     })
     .slice(0, MAX_STAR_NAME_COUNT);
 }
