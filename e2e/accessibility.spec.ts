@@ -1,4 +1,4 @@
-import { expect, test } from './support/app';
+import { expect, sharedPageTest as test } from './support/app';
 import { openScreenState, SCREEN_STATES } from './support/screen-state';
 
 /** Runs in the page, and describes each visible control or drawing that breaks a rule. */

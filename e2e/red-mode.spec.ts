@@ -1,6 +1,6 @@
 import { PNG } from 'pngjs';
 
-import { expect, test } from './support/app';
+import { expect, sharedPageTest as test } from './support/app';
 import { expandViewport, openScreenState, SCREEN_STATES } from './support/screen-state';
 
 const MAX_HEIGHT = 2600;

@@ -1,6 +1,6 @@
 import { LANGUAGES } from '@/domain/language';
 
-import { test } from './support/app';
+import { sharedPageTest as test } from './support/app';
 import { enlargeText } from './support/large-text';
 import { expandViewport, openScreenState, SCREEN_STATES } from './support/screen-state';
 

@@ -4,13 +4,36 @@ import { expect, test as baseTest } from '@playwright/test';
 import type { ScenarioInput } from '../../dev/scenario/scenario';
 import { TEST_SCENARIO } from '../../dev/scenario/scenario';
 
+async function runWithoutPageErrors(page: Page, runTest: (page: Page) => Promise<void>) {
+  const errors: string[] = [];
+  const recordError = (error: Error) => errors.push(error.stack ?? error.message);
+  page.on('pageerror', recordError);
+  await runTest(page);
+  page.off('pageerror', recordError);
+  expect(errors).toEqual([]);
+}
+
 /** Playwright's `test`, which also fails on an uncaught error in the page. */
 export const test = baseTest.extend({
-  page: async ({ page }, runTest) => {
-    const errors: string[] = [];
-    page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
-    await runTest(page);
-    expect(errors).toEqual([]);
+  page: ({ page }, runTest) => runWithoutPageErrors(page, runTest),
+});
+
+/**
+ * The same with one page for each worker, which compiles the bundle once instead of for every
+ * test. `openApp` replaces all stored data, so the tests stay independent.
+ */
+export const sharedPageTest = baseTest.extend<object, { workerPage: Page }>({
+  workerPage: [
+    async ({ browser }, runWorker, { project }) => {
+      const { baseURL, deviceScaleFactor, hasTouch } = project.use;
+      await runWorker(await browser.newPage({ baseURL, deviceScaleFactor, hasTouch }));
+    },
+    { scope: 'worker' },
+  ],
+  page: async ({ workerPage, viewport }, runTest) => {
+    await workerPage.goto('about:blank');
+    await workerPage.setViewportSize(viewport!);
+    await runWithoutPageErrors(workerPage, runTest);
   },
 });
 
