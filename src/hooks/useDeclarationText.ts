@@ -13,7 +13,11 @@ function getTense(daysUntilStart: number): 'future' | 'today' | 'past' {
 }
 
 /** Returns a sentence such as "Ramadan begins Monday 8 Feb", in the tense that fits `today`. */
-export function useDeclarationText(declaration: Declaration, today: CivilDate): string {
+export function useDeclarationText(
+  declaration: Declaration,
+  today: CivilDate,
+  monthWidth: 'long' | 'short',
+): string {
   const { t } = useTranslation();
   const { formatDate, formatHijriMonth, formatWeekday } = useFormatter();
   const startDate = getRowDate(declaration);
@@ -22,7 +26,7 @@ export function useDeclarationText(declaration: Declaration, today: CivilDate): 
     month: formatHijriMonth(declaration.hijriMonth),
     date: t('calendar.date.withWeekday', {
       weekday: formatWeekday(startDate),
-      date: formatDate(startDate, { width: 'short', hasYear: startDate.year !== today.year }),
+      date: formatDate(startDate, { width: monthWidth, hasYear: startDate.year !== today.year }),
     }),
   });
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { createFeedUpdate } from '../../tests/feed-rows';
 import { renderApp } from '../../tests/render-app';
@@ -128,6 +129,17 @@ describe('the date', () => {
     expect(screen.getByRole('heading', { name: expectedTitle })).toBeVisible();
   });
 
+  it('is announced with its verdict on iOS, which has no live regions', async () => {
+    await renderCrescent();
+    const announceText = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+
+    pressButton('Next evening');
+
+    expect(announceText.mock.calls.map(([text]) => text)).toEqual(
+      Platform.OS === 'ios' ? ['Monday 8 February', 'Easily visible'] : [],
+    );
+  });
+
   it('returns to tonight', async () => {
     await renderCrescent();
     pressButton('Next evening');
@@ -181,8 +193,8 @@ describe('the regional reports', () => {
   });
 
   it.each([
-    ['2027-02-07', 'Début de ramadan le lundi 8 févr.'],
-    ['2027-02-09', 'Le 1er ramadan était le lundi 8 févr.'],
+    ['2027-02-07', 'Début de ramadan le lundi 8 février'],
+    ['2027-02-09', 'Le 1er ramadan était le lundi 8 février'],
   ])('start with a capital in French on %s', async (isoDate, expectedText) => {
     await renderCrescent({ language: 'fr', now: `${isoDate}T15:00Z`, server: 'samples' });
 

@@ -17,7 +17,7 @@ interface DeclarationBannerProps {
 
 export function DeclarationBanner({ declaration, today }: DeclarationBannerProps) {
   const { t } = useTranslation();
-  const title = useDeclarationText(declaration, today);
+  const title = useDeclarationText(declaration, today, 'short');
   const region = getRegionName(declaration.region, useLanguage());
 
   return (

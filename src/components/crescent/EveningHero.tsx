@@ -7,6 +7,7 @@ import { toHijriDate } from '@/domain/hijri/hijri-calendar';
 import type { Place } from '@/domain/places/place';
 import type { CivilDate } from '@/domain/time/civil-date';
 import { addDays } from '@/domain/time/civil-date';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useEveningText } from '@/hooks/useEveningText';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHijriCalendar } from '@/hooks/useHijriCalendar';
@@ -40,7 +41,10 @@ export function EveningHero({
   const { formatDate, formatHijriDate, isolateValue } = useFormatter();
   const hijriDate = toHijriDate(date, useHijriCalendar());
   const { title, message } = useEveningText(evening, date, place.timeZone);
+  const dateText = formatDate(date, { hasWeekday: true, hasYear: date.year !== today.year });
   const hasDiagram = isNearConjunction(evening);
+  useAnnouncement(dateText);
+  useAnnouncement(title);
 
   return (
     <View>
@@ -52,10 +56,8 @@ export function EveningHero({
       </View>
       <View className="flex-row items-center gap-2 px-5 pt-1">
         <View accessible className="flex-1">
-          <AppText weight="medium">
-            {formatDate(date, { hasWeekday: true, hasYear: date.year !== today.year })}
-          </AppText>
-          <AppText variant="subhead" color="mapStarLabel" className="opacity-80">
+          <AppText weight="medium">{dateText}</AppText>
+          <AppText variant="subhead" color="mapStarLabel">
             {t('crescent.dateAndPlace', {
               date: formatHijriDate(hijriDate, { hasYear: true }),
               place: isolateValue(place.name),

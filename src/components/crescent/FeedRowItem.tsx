@@ -34,7 +34,7 @@ function DeclarationDetails({
   declaration: Declaration;
   today: CivilDate;
 }) {
-  return <DetailLine>{useDeclarationText(declaration, today)}</DetailLine>;
+  return <DetailLine>{useDeclarationText(declaration, today, 'long')}</DetailLine>;
 }
 
 function ReportDetails({ report }: { report: SightingReport }) {

@@ -83,7 +83,8 @@ export const HorizonDiagram = memo(function HorizonDiagram({
   const upperLabelPosition = isMoonUp
     ? getLabelPosition(upperBody.x, motionSign, MOON_RADIUS + 12)
     : { x: upperBody.x };
-  const firstLineY = Math.min(upperBody.y + LINE_HEIGHT, MAX_SKY_LABEL_Y) - 2 * LINE_HEIGHT;
+  // The last line is level with the Moon, because the track passes below it.
+  const firstLineY = Math.min(upperBody.y, MAX_SKY_LABEL_Y) - 2 * LINE_HEIGHT;
 
   return (
     <Drawing width={width} height={DIAGRAM_HEIGHT} label={description}>
