@@ -10,7 +10,7 @@ import type { Locale } from './locale';
 type MonthNumber = 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9 | 10 | 11 | 12;
 type WeekdayIndex = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 
-export interface DateFormat {
+interface DateFormat {
   /** `short` abbreviates the month and weekday in the languages that do so. Default: `long`. */
   width?: 'long' | 'short';
   hasWeekday?: boolean;

@@ -35,7 +35,7 @@ export const FONT_ASSETS = {
   [HERITAGE_FONT_FAMILY]: Amiri_400Regular,
 };
 
-export type FontFamily = keyof typeof FONT_ASSETS;
+type FontFamily = keyof typeof FONT_ASSETS;
 
 export function getFontFamily(script: Script, weight: FontWeight): FontFamily {
   return `plex-${script}-${weight}`;

@@ -17,7 +17,7 @@ const KEY_COLORS_BY_SUN_ALTITUDE_DEG: [number, string[]][] = [
 const STOP_COUNT = 25;
 const SMOOTHING_PASS_COUNT = 6;
 
-export type GradientColors = [string, string, ...string[]];
+type GradientColors = [string, string, ...string[]];
 
 /** Blends each inner colour with its neighbours, so that no key offset shows as a band. */
 function smoothColors(colors: string[]): string[] {
