@@ -28,8 +28,8 @@ export function createStandInServices(scenario: Scenario, reloadApp: () => void)
     ...createApiStandIns(scenario),
     appInfo: {
       appVersion: '1.0.0',
-      platform: scenario.platform,
-      osVersion: scenario.platform === 'ios' ? '26.0' : '36',
+      platform: scenario.operatingSystem,
+      osVersion: scenario.operatingSystem === 'ios' ? '26.0' : '36',
     },
     appState: createAppStateStandIn(),
     clock: createClockStandIn(getStartMs(scenario), timeZone),
