@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { MoonMark } from '@/components/graphics/MoonMark';
 import { usePlacesStore } from '@/stores/places.store';
 import { useSkyMapStore } from '@/stores/sky-map.store';
 
@@ -107,6 +108,7 @@ describe('the card of a selected object', () => {
     ['achernar', {}, 'Time moved: it stays low here.'],
     ['dabih', {}, /lost in daylight or twilight/],
     ['octans', {}, 'Never rises here'],
+    ['sun', { places: ['tromso'], now: '2026-12-21T12:00+01:00' }, 'Below the horizon'],
     ['sirius', { places: [] }, /No place is set/],
     ['polaris', { places: ['amman'] }, /^To the north, 3[1-3]° up$/],
   ])('says of %s with %j: %s', async (query, scenario, expectedText) => {
@@ -146,6 +148,47 @@ describe('the card of a selected object', () => {
     await act(async () => activatePlace(places[1].id));
 
     expect(screen.getByText(/^To the south/)).toBeOnTheScreen();
+  });
+
+  it('keeps the time that the user chose when the active place changes', async () => {
+    await renderApp('/sky-map', { places: ['riyadh', 'amman'] });
+    selectObject('sirius');
+    pressButton('19:30');
+    pressButton('One hour later');
+    const { places, activatePlace } = usePlacesStore.getState();
+
+    await act(async () => activatePlace(places[1].id));
+
+    expect(screen.getByText('20:30')).toBeOnTheScreen();
+  });
+
+  it('replaces a time panel that was opened for the previous object', async () => {
+    await renderApp('/sky-map');
+    selectObject('sirius');
+    pressButton('19:30');
+
+    selectObject('spica');
+
+    expect(screen.queryByRole('adjustable')).toBeNull();
+  });
+
+  it('shows the Moon in its phase at the displayed time, new at a solar eclipse', async () => {
+    await renderApp('/sky-map');
+    await jumpToDate({ Day: '2', Month: '8', Hour: '13' });
+
+    selectObject('moon');
+
+    expect(screen.UNSAFE_getByType(MoonMark).props.phase.illuminatedFraction).toBeCloseTo(0);
+  });
+
+  it('tells VoiceOver that the time has moved', async () => {
+    const announceText = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
+    await renderApp('/sky-map');
+    jest.replaceProperty(Platform, 'OS', 'ios');
+
+    selectObject('spica');
+
+    expect(announceText.mock.lastCall[0]).toBe('Time moved: it was below the horizon.');
   });
 
   it('closes with Android’s back button, which also restores the time', async () => {

@@ -17,6 +17,7 @@ import { useMapBackButton } from '@/hooks/sky-map/useMapBackButton';
 import { useMapCamera } from '@/hooks/sky-map/useMapCamera';
 import { useMapCompass } from '@/hooks/sky-map/useMapCompass';
 import { useMapSelection } from '@/hooks/sky-map/useMapSelection';
+import type { MapSelection } from '@/stores/sky-map.store';
 
 /** A shorter screen has no room for both the whole disc and the time controls. */
 const MIN_TALL_HEIGHT = 660;
@@ -27,7 +28,9 @@ export function SkyMap() {
   const selection = useMapSelection();
   const [viewport, measureViewport] = useLayoutBox();
   const [controlsBox, measureControls] = useLayoutBox();
-  const [isTimePanelOpen, setIsTimePanelOpen] = useState(false);
+  // The panel is open for one selection only, because it can hide the next one's card.
+  const [timePanelSelection, setTimePanelSelection] = useState<MapSelection | null>(null);
+  const isTimePanelOpen = timePanelSelection === selection;
   const compass = useMapCompass();
   const camera = useMapCamera(viewport, compass.heading);
   useMapBackButton(camera);
@@ -42,7 +45,7 @@ export function SkyMap() {
           <WholeSkyButton onPress={camera.showWholeSky} />
           <TimePill
             isExpanded={isTimePanelOpen}
-            onPress={() => setIsTimePanelOpen(!isTimePanelOpen)}
+            onPress={() => setTimePanelSelection(isTimePanelOpen ? null : selection)}
           />
         </View>
       ) : (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { getArabicName } from '@/domain/catalog/arabic-names';
 import type { SkyObject } from '@/domain/catalog/sky-object';
+import { isBody } from '@/domain/catalog/sky-object';
 import { calculateObjectPosition } from '@/domain/catalog/sky-object-position';
 import { useMapTime } from '@/hooks/sky-map/useMapTime';
 import { useOpenMapObject } from '@/hooks/sky-map/useOpenMapObject';
@@ -23,7 +24,7 @@ import { Touchable } from '../Touchable';
 import { PositionText } from './PositionText';
 import { TimeShiftNote } from './TimeShiftNote';
 
-/** The only part of the card that follows the displayed time. */
+/** Separate from the card, because it renders at each step of the time slider. */
 function DisplayedPosition({ object }: { object: SkyObject }) {
   const { instantMs } = useMapTime();
   const { observer } = useViewpoint();
@@ -37,11 +38,21 @@ export function SelectionCard({ selection: { object, decision } }: { selection: 
   const openObject = useOpenMapObject();
   const timeShift = useSkyMapStore(selectTimeShift);
   const clearSelection = useSkyMapStore((store) => store.clearSelection);
+  const moonInstantMs = useSkyMapStore((store) =>
+    isBody(object, 'moon') ? store.fixedInstantMs : null,
+  );
+  // A body that stays below the horizon for a day rises on other dates.
+  const isNeverUp = decision.status === 'neverRises' && object.kind !== 'planet';
 
   return (
     <View className="rounded-panel border border-border bg-panel py-1">
       <View className="flex-row items-center py-2.5 pe-1.5 ps-4">
-        <SkyObjectBadge object={object} size={48} instantMs={timeShift?.instantMs} isHighlighted />
+        <SkyObjectBadge
+          object={object}
+          size={48}
+          instantMs={moonInstantMs ?? undefined}
+          isHighlighted
+        />
         <View className="flex-1 flex-row pe-1 ps-3">
           <SkyObjectNames
             name={getSkyObjectName(object, language)}
@@ -64,7 +75,7 @@ export function SelectionCard({ selection: { object, decision } }: { selection: 
       {timeShift && <TimeShiftNote decision={timeShift} />}
       <View className="flex-row items-center gap-3 pe-3 ps-4">
         <View className="flex-1 py-1">
-          {decision.status === 'neverRises' ? (
+          {isNeverUp ? (
             <AppText variant="subhead" color="warning">
               {t('skyMap.selection.neverRises')}
             </AppText>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { TimeUnit } from '@/domain/sky-map/map-time';
 import { TIME_UNITS } from '@/domain/sky-map/map-time';
 import type { MapTime } from '@/hooks/sky-map/useMapTime';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from '../AppText';
 import { RoundButton } from '../RoundButton';
@@ -17,6 +18,8 @@ export function TimeControls({ time, valueText }: { time: MapTime; valueText: st
   const [unit, setUnit] = useState<TimeUnit>('hour');
   const isAtMin = time.instantMs <= time.limits.minMs;
   const isAtMax = time.instantMs >= time.limits.maxMs;
+  const limitText = isAtMin || isAtMax ? t('skyMap.time.limit') : undefined;
+  useAnnouncement(limitText);
 
   return (
     <View className="gap-2.5 px-3 pb-3">
@@ -37,9 +40,9 @@ export function TimeControls({ time, valueText }: { time: MapTime; valueText: st
           onPress={() => time.shiftTime(unit, 1)}
         />
       </View>
-      {(isAtMin || isAtMax) && (
+      {limitText !== undefined && (
         <AppText role="alert" aria-live="polite" variant="caption" color="warning" align="center">
-          {t('skyMap.time.limit')}
+          {limitText}
         </AppText>
       )}
       <SegmentedControl

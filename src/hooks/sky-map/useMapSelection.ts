@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import type { MapSelection } from '@/stores/sky-map.store';
-import { useSkyMapStore } from '@/stores/sky-map.store';
+import { selectChosenInstantMs, useSkyMapStore } from '@/stores/sky-map.store';
 
 import { useViewpoint } from '../useViewpoint';
 import { useSelectObject } from './useSelectObject';
@@ -15,7 +15,7 @@ export function useMapSelection(): MapSelection | null {
 
   useEffect(() => {
     if (selection && !shallow(selection.observer, observer)) {
-      selectObject(selection.object, selection.requestedInstantMs);
+      selectObject(selection.object, selectChosenInstantMs(useSkyMapStore.getState()));
     }
   }, [observer, selection, selectObject]);
 
