@@ -31,7 +31,9 @@ function locateSirius(page, { isoInstant = EVENING, rotationDeg = 0 } = {}) {
 const expectStarAt = (page, point) => expect.poll(() => hasBrightStarAt(page, point)).toBe(true);
 
 for (const language of ['en', 'ar']) {
-  test(`Sirius is drawn in its place, with east on the left, in ${language}`, async ({ page }) => {
+  test(`Sirius is drawn at its expected position, with east on the left, in ${language}`, async ({
+    page,
+  }) => {
     await openApp(page, '/sky-map', { language });
     const point = await locateSirius(page);
     const center = await getMapCenter(page);

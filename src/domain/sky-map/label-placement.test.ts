@@ -32,6 +32,14 @@ describe('placeLabels', () => {
     ]);
   });
 
+  it('prefers the top to a bottom position that ends beside another star', () => {
+    const marks = [createBox({ x: 226, y: 308 }, 6, 10), createBox({ x: 160, y: 300 }, 6, 6)];
+
+    expect(listBoxes([{ ...CANDIDATE, isOptional: true }], { marks })).toEqual([
+      { left: 180, top: 284, right: 220, bottom: 294 },
+    ]);
+  });
+
   it('stays inside the horizon', () => {
     expect(listBoxes([{ ...CANDIDATE, anchorPoint: { x: 340, y: 300 } }])[0].right).toBe(334);
   });

@@ -1,6 +1,5 @@
 import type { MapView } from './camera';
 import type { Box, Point, Size } from './plane';
-import { createBox } from './plane';
 
 /** A label whose object is in view. Coordinates are on the screen. */
 export interface LabelCandidate {
@@ -33,11 +32,15 @@ export interface PlacementConstraints {
   previousLabels: readonly PlacedLabel[];
 }
 
-const DIAGONAL = Math.SQRT1_2;
-
 /** A name that ends closer than this to another star could be read as that star's. */
 const END_CLEARANCE = 8;
 const EDGE_MARGIN = 4;
+
+/** Returns the four unit vectors whose slope is `slope` or its negative, those on the right first. */
+function listDiagonals(slope: number): Point[] {
+  const x = 1 / Math.hypot(1, slope);
+  return [x, -x].flatMap((signedX) => [-slope * x, slope * x].map((y) => ({ x: signedX, y })));
+}
 
 const AXIS_DIRECTIONS: readonly Point[] = [
   { x: 1, y: 0 },
@@ -48,32 +51,36 @@ const AXIS_DIRECTIONS: readonly Point[] = [
 
 export const SIDE_DIRECTIONS: readonly Point[] = [
   ...AXIS_DIRECTIONS,
-  { x: DIAGONAL, y: -DIAGONAL },
-  { x: DIAGONAL, y: DIAGONAL },
-  { x: -DIAGONAL, y: -DIAGONAL },
-  { x: -DIAGONAL, y: DIAGONAL },
+  ...listDiagonals(1 / 2),
+  ...listDiagonals(2),
 ];
 
-/** For an extended figure: on its centre, beside that, and then three gaps away. */
+/** In gaps. It clears the bright stars of a figure of Orion's size on the whole disc. */
+const OUTER_DISTANCE = 3.5;
+
+/** For an extended figure: on its centre, beside that, and then further out. */
 export const FIGURE_DIRECTIONS: readonly Point[] = [
   { x: 0, y: 0 },
-  ...SIDE_DIRECTIONS,
-  ...AXIS_DIRECTIONS.map(({ x, y }) => ({ x: 3 * x, y: 3 * y })),
+  ...AXIS_DIRECTIONS,
+  ...listDiagonals(1 / 2),
+  ...AXIS_DIRECTIONS.concat(listDiagonals(1)).map(({ x, y }) => ({
+    x: OUTER_DISTANCE * x,
+    y: OUTER_DISTANCE * y,
+  })),
 ];
 
 /** Moves the point of contact from the middle of a side to a corner as the direction tilts. */
 function getAlignment(component: number): number {
   'worklet';
-  return Math.max(-1, Math.min(1, component / DIAGONAL));
+  return Math.max(-1, Math.min(1, component * Math.SQRT2));
 }
 
-function createLabelBox({ anchorPoint, gap, size }: LabelCandidate, direction: Point): Box {
+function createLabelBox({ anchorPoint, gap, size }: LabelCandidate, { x, y }: Point): Box {
   'worklet';
-  const center = {
-    x: anchorPoint.x + direction.x * gap + (getAlignment(direction.x) * size.width) / 2,
-    y: anchorPoint.y + direction.y * gap + (getAlignment(direction.y) * size.height) / 2,
-  };
-  return createBox(center, size.width, size.height);
+  const { width, height } = size;
+  const left = anchorPoint.x + x * gap + ((getAlignment(x) - 1) * width) / 2;
+  const top = anchorPoint.y + y * gap + ((getAlignment(y) - 1) * height) / 2;
+  return { left, top, right: left + width, bottom: top + height };
 }
 
 function shiftInside({ left, top, right, bottom }: Box, bounds: Box): Box {
@@ -88,11 +95,10 @@ function shiftInside({ left, top, right, bottom }: Box, bounds: Box): Box {
 /** Extends the ends of a label that are not beside its own object. */
 function extendFreeEnds({ left, top, right, bottom }: Box, direction: Point): Box {
   'worklet';
-  const isDiagonal = direction.x !== 0 && direction.y !== 0;
   return {
-    left: direction.x < 0 || isDiagonal ? left - END_CLEARANCE : left,
+    left: direction.x <= 0 ? left - END_CLEARANCE : left,
     top,
-    right: direction.x > 0 || isDiagonal ? right + END_CLEARANCE : right,
+    right: direction.x >= 0 ? right + END_CLEARANCE : right,
     bottom,
   };
 }
@@ -120,6 +126,7 @@ function isOnVisibleSky({ left, top, right, bottom }: Box, view: MapView): boole
   );
 }
 
+/** Returns the first free position clear of the marks, or else the first that the label tolerates. */
 function findPlacement(
   candidate: LabelCandidate,
   occupiedBoxes: readonly Box[],
@@ -129,25 +136,21 @@ function findPlacement(
   const { labelIndex, directions, isOptional, canShift } = candidate;
   const previousLabel = previousLabels.find((label) => label.labelIndex === labelIndex);
   const firstIndex = previousLabel?.directionIndex ?? 0;
-  let nearMark: PlacedLabel | null = null;
-  let onMark: PlacedLabel | null = null;
+  let fallback: PlacedLabel | null = null;
 
   for (let attempt = 0; attempt < directions.length; attempt++) {
     const directionIndex = (firstIndex + attempt) % directions.length;
     const direction = directions[directionIndex]!;
     const idealBox = createLabelBox(candidate, direction);
     const box = canShift ? shiftInside(idealBox, view.viewport) : idealBox;
+    const isClearOfMarks = !overlapsAny(isOptional ? extendFreeEnds(box, direction) : box, marks);
+    if (!isClearOfMarks && (fallback || (isOptional && overlapsAny(box, marks)))) continue;
     if (!isOnVisibleSky(box, view) || overlapsAny(box, occupiedBoxes)) continue;
     const placement = { labelIndex, directionIndex, box };
-    if (overlapsAny(box, marks)) {
-      onMark = onMark ?? placement;
-    } else if (isOptional && overlapsAny(extendFreeEnds(box, direction), marks)) {
-      nearMark = nearMark ?? placement;
-    } else {
-      return placement;
-    }
+    if (isClearOfMarks) return placement;
+    fallback = placement;
   }
-  return nearMark ?? (isOptional ? null : onMark);
+  return fallback;
 }
 
 /** Places `candidates` in order, upright and inside the horizon. One that has no room is dropped. */

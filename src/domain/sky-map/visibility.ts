@@ -3,7 +3,7 @@ import { loadStarCatalog } from '@/domain/catalog/load-star-catalog';
 import { isAboveHorizon } from './projection';
 import type { MapBody } from './sky-frame';
 
-/** Stars that look alike, and so are drawn in one call. */
+/** Stars of one magnitude step and one colour step, which are drawn in one call. */
 export interface StarGroup {
   /** No star of the group is fainter. */
   magnitude: number;
@@ -25,6 +25,15 @@ export function getLimitingMagnitude(detailZoom: number): number {
   return Math.round(magnitude / MAGNITUDE_STEP) * MAGNITUDE_STEP;
 }
 
+/**
+ * Labels avoid stars down to this magnitude, about one below the faintest that is named. They mask
+ * fainter ones, which inside an Arabic word would be read as the dot of a letter.
+ */
+export function getBrightStarMagnitude(detailZoom: number): number {
+  'worklet';
+  return Math.round((2.4 + 0.6 * Math.log2(detailZoom)) / MAGNITUDE_STEP) * MAGNITUDE_STEP;
+}
+
 export function isTelescopicBody(id: MapBody['id']): boolean {
   'worklet';
   return id === 'uranus' || id === 'neptune';
@@ -33,7 +42,6 @@ export function isTelescopicBody(id: MapBody['id']): boolean {
 /** Uranus and Neptune appear together with the faintest stars. */
 export function isBodyDrawn(body: MapBody, detailZoom: number): boolean {
   'worklet';
-
   return (
     isAboveHorizon(body.point) &&
     (!isTelescopicBody(body.id) || getLimitingMagnitude(detailZoom) === CATALOG_MAGNITUDE)

@@ -4,10 +4,12 @@ import { useWindowDimensions } from 'react-native';
 
 import type { MapStyle } from '@/components/sky-map/rendering/map-style';
 import { createMapStyle } from '@/components/sky-map/rendering/map-style';
+import { getSkyProgram } from '@/components/sky-map/rendering/sky-shader';
 import type { StyledScene } from '@/components/sky-map/rendering/styled-scene';
 import { styleScene } from '@/components/sky-map/rendering/styled-scene';
 import { calculateQibla } from '@/domain/qibla/qibla';
 import { computeSkyScene } from '@/domain/sky-map/sky-scene';
+import { getSkyObjectName } from '@/i18n/sky-object-name';
 import { usePreferencesStore } from '@/stores/preferences.store';
 import { useSkyMapStore } from '@/stores/sky-map.store';
 
@@ -36,8 +38,17 @@ export function useSkyScene(): { scene: StyledScene; style: MapStyle } {
   const style = useMemo(() => {
     const qibla = place && calculateQibla(observer);
     const qiblaBearingDeg = qibla?.kind === 'bearing' ? qibla.bearingDeg : null;
-    const textContext = { t, language, fontScale };
-    return createMapStyle({ content, theme, qiblaBearingDeg, paragraphBuilder, ...textContext });
+    return createMapStyle({
+      content,
+      theme,
+      qiblaBearingDeg,
+      paragraphBuilder,
+      skyProgram: getSkyProgram(),
+      t,
+      getObjectName: getSkyObjectName,
+      language,
+      fontScale,
+    });
   }, [content, fontScale, language, observer, paragraphBuilder, place, t, theme]);
 
   const scene = useMemo(

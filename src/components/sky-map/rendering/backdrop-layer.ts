@@ -10,7 +10,7 @@ import {
   clipToCircle,
   clipToSvgPath,
   drawCircle,
-  drawGlow,
+  drawGlows,
   drawSegments,
   ORIGIN,
 } from './skia-drawing';
@@ -43,15 +43,15 @@ function drawHorizonRing(canvas: SkCanvas, { scene, style, radius }: LayerInput)
   const { colors } = style;
   const outerRadius = radius + HORIZON_RING_WIDTH;
   const haloRadius = outerRadius + HALO_WIDTH;
-  drawGlow(canvas, ORIGIN, haloRadius, {
-    color: scene.skyColors.horizon,
-    opacity: 0.4,
-    stops: [
+  drawGlows(
+    canvas,
+    [{ center: ORIGIN, radius: haloRadius, color: scene.skyColors.horizon, opacity: 0.4 }],
+    [
       { offset: outerRadius / haloRadius, opacity: 1 },
       { offset: (outerRadius + HALO_WIDTH / 3) / haloRadius, opacity: 0.35 },
       { offset: 1, opacity: 0 },
     ],
-  });
+  );
   drawCircle(canvas, ORIGIN, outerRadius, { color: colors.surface });
   drawCircle(canvas, ORIGIN, outerRadius, { color: colors.border, strokeWidth: 1 });
   drawSegments(canvas, listTicks(radius, 3.5, 2, 10), {
@@ -85,11 +85,8 @@ function drawSectorLight(canvas: SkCanvas, { scene, style, radius }: LayerInput)
   canvas.save();
   clipToCircle(canvas, radius);
   clipToSvgPath(canvas, `M${coordinates.join('L')}Z`);
-  drawGlow(canvas, center, glowRadius, {
-    color: style.colors.mapHighlight,
-    opacity: 1,
-    stops: SECTOR_STOPS,
-  });
+  const glow = { center, radius: glowRadius, color: style.colors.mapHighlight, opacity: 1 };
+  drawGlows(canvas, [glow], SECTOR_STOPS);
   canvas.restore();
 }
 

@@ -11,7 +11,7 @@ import type { Box, Point, Size } from '@/domain/sky-map/plane';
 import { containsPoint, createBox, getDistance } from '@/domain/sky-map/plane';
 import { getPoint, isAboveHorizon } from '@/domain/sky-map/projection';
 import type { SkyScene } from '@/domain/sky-map/sky-scene';
-import { isBodyDrawn } from '@/domain/sky-map/visibility';
+import { getBrightStarMagnitude, isBodyDrawn } from '@/domain/sky-map/visibility';
 import { getStarRadius } from '@/theme/star-style';
 
 import { getBodyRadius } from './body-radius';
@@ -115,10 +115,9 @@ function listCandidates(input: LabelLayoutInput, reticleBox: Box | null): LabelC
   return candidates;
 }
 
-/** Lists the stars in view down to about a magnitude below the faintest that is named. */
 function listStarMarks({ scene, view, starMagnitudes }: LabelLayoutInput): Box[] {
   'worklet';
-  const maxMagnitude = 2.4 + 0.6 * Math.log2(view.detailZoom);
+  const maxMagnitude = getBrightStarMagnitude(view.detailZoom);
   const marks: Box[] = [];
   for (let index = 0; starMagnitudes[index]! <= maxMagnitude; index++) {
     const mapPoint = getPoint(scene.starPoints, index);

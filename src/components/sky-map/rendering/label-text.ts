@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 
+import type { SkyObject } from '@/domain/catalog/sky-object';
 import type { Language } from '@/domain/language';
 import { getScript } from '@/domain/language';
 import { getMansion } from '@/domain/mansions/load-mansions';
 import type { MapLabel } from '@/domain/sky-map/map-labels';
 import { isTelescopicBody } from '@/domain/sky-map/visibility';
-import { getSkyObjectName } from '@/i18n/sky-object-name';
 import type { ColorToken } from '@/theme/colors';
 
 /** The family names of the paragraph builder’s typefaces. */
@@ -21,6 +21,7 @@ export interface TextLine {
 
 export interface TextContext {
   t: TFunction;
+  getObjectName: (object: SkyObject, language: Language) => string;
   language: Language;
   fontScale: number;
 }
@@ -59,7 +60,7 @@ function createMansionLines(label: MapLabel, index: number, context: TextContext
 
   const arabicLine = createTextLine(rimName, `${label.emphasis}Mansion`, context);
   if (label.emphasis === 'compact' || getScript(context.language) === 'arabic') return [arabicLine];
-  const localName = getSkyObjectName(label.object, context.language);
+  const localName = context.getObjectName(label.object, context.language);
   return [arabicLine, createTextLine(localName, captionStyle, context)];
 }
 
@@ -67,7 +68,7 @@ function createMansionLines(label: MapLabel, index: number, context: TextContext
 export function createLabelLines(label: MapLabel, context: TextContext): TextLine[] {
   const { object, emphasis } = label;
   if (object.kind === 'mansion') return createMansionLines(label, object.index, context);
-  const name = getSkyObjectName(object, context.language);
+  const name = context.getObjectName(object, context.language);
   if (emphasis === 'selected') return [createTextLine(name, 'selected', context)];
   const isFaintBody = object.kind === 'planet' && isTelescopicBody(object.body);
   return [createTextLine(name, isFaintBody ? 'star' : object.kind, context)];

@@ -68,7 +68,6 @@ function drawReticle(canvas: SkCanvas, { scene, style, radius }: LayerInput) {
 
 export function drawLineLayer(canvas: SkCanvas, input: LayerInput) {
   'worklet';
-
   drawConstellationLines(canvas, input);
   drawMansionBand(canvas, input);
   drawHighlightLines(canvas, input);

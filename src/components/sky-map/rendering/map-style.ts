@@ -17,7 +17,6 @@ import type { Theme } from '@/theme/theme';
 import type { TextContext, TextLine } from './label-text';
 import { createLabelLines, createTextLine } from './label-text';
 import type { SkyProgram, SkyTints } from './sky-shader';
-import { getSkyProgram } from './sky-shader';
 
 type BodyColors = Record<BodyId | 'sunGlow' | 'moonGlow' | 'moonUnlit' | 'mare', string>;
 
@@ -38,7 +37,8 @@ export interface MapStyle {
   paragraphBuilder: SkParagraphBuilder | null;
 }
 
-export interface MapStyleOptions extends TextContext, Pick<MapStyle, 'paragraphBuilder'> {
+export interface MapStyleOptions
+  extends TextContext, Pick<MapStyle, 'paragraphBuilder' | 'skyProgram'> {
   content: SceneContent;
   theme: Theme;
   qiblaBearingDeg: number | null;
@@ -63,7 +63,7 @@ const BODY_COLORS: BodyColors = {
 const CARDINALS = ['n', 'e', 's', 'w'] as const;
 
 export function createMapStyle(options: MapStyleOptions): MapStyle {
-  const { content, theme, qiblaBearingDeg, paragraphBuilder, t } = options;
+  const { content, theme, qiblaBearingDeg, paragraphBuilder, skyProgram, t } = options;
   const { colors, adaptColor } = theme;
   const qiblaLines = [createTextLine(t('tabs.qibla'), 'heritageCaption', options)];
 
@@ -76,7 +76,7 @@ export function createMapStyle(options: MapStyleOptions): MapStyle {
       milkyWay: applyOpacity(adaptColor('#9DB0F0'), theme.isRedMode ? 0.28 : 0.46),
       mansionBand: applyOpacity(colors.mapHighlight, 0.16),
     },
-    skyProgram: getSkyProgram(),
+    skyProgram,
     starGroups: getStarGroups().map((group) => ({
       ...group,
       color: adaptColor(getStarColor(group.colorIndex)),

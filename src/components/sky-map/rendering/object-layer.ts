@@ -1,89 +1,40 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { listIndexedPoints, listPoints } from '@/domain/sky-map/projection';
 import type { MapBody } from '@/domain/sky-map/sky-frame';
-import { getLimitingMagnitude, isBodyDrawn } from '@/domain/sky-map/visibility';
+import { isBodyDrawn } from '@/domain/sky-map/visibility';
 import { MARE_STOPS, MARIA } from '@/theme/body-style';
-import {
-  getStarOpacity,
-  getStarRadius,
-  STAR_GLOW_MAGNITUDE,
-  STAR_GLOW_SCALE,
-} from '@/theme/star-style';
+import { GLOW_STOPS } from '@/theme/star-style';
 
 import { getBodyRadius } from './body-radius';
 import type { LayerInput } from './layer-input';
-import { clipToSvgPath, drawCircle, drawDots, drawGlow, ORIGIN } from './skia-drawing';
+import { listBrightStars, listFaintStars, listGlows } from './object-shapes';
+import { clipToSvgPath, drawCircle, drawDots, drawGlows, ORIGIN } from './skia-drawing';
 
-const MAX_BRIGHT_MAGNITUDE = 3.5;
-
-/** A selected mansion's stars glow as a star of this magnitude does. */
-const LIT_STAR_MAGNITUDE = 2.5;
-
-function drawStars(
-  canvas: SkCanvas,
-  input: LayerInput,
-  isIncluded: (magnitude: number) => boolean,
-) {
+function drawMoon(canvas: SkCanvas, { scene, style: { bodyColors } }: LayerInput) {
   'worklet';
-  const { scene, style, radius, detailZoom } = input;
-  const limitingMagnitude = getLimitingMagnitude(detailZoom);
-  style.starGroups.forEach(({ magnitude, color, starIndices }) => {
-    if (magnitude > limitingMagnitude || !isIncluded(magnitude)) return;
-    const centers = listIndexedPoints(scene.starPoints, starIndices, radius);
-    const starRadius = getStarRadius(magnitude, detailZoom);
-    if (magnitude <= STAR_GLOW_MAGNITUDE) {
-      centers.forEach((center) =>
-        drawGlow(canvas, center, starRadius * STAR_GLOW_SCALE, { color, opacity: 0.45 }),
-      );
-    }
-    const opacity = getStarOpacity(magnitude, detailZoom);
-    drawDots(canvas, centers, starRadius, { color, opacity });
-  });
-}
-
-function drawLitStars(canvas: SkCanvas, { scene, style, radius, detailZoom }: LayerInput) {
-  'worklet';
-  if (!scene.highlight) return;
-  const centers = listPoints(scene.highlight.stars, radius);
-  const glowRadius = getStarRadius(LIT_STAR_MAGNITUDE, detailZoom) * STAR_GLOW_SCALE;
-  // The glows of a cluster add up, and would otherwise hide its stars.
-  const opacity = 0.7 / Math.sqrt(centers.length);
-  centers.forEach((center) =>
-    drawGlow(canvas, center, glowRadius, { color: style.colors.mapStarLabel, opacity }),
-  );
-}
-
-function drawMoon(canvas: SkCanvas, moon: MapBody, { scene, style }: LayerInput) {
-  'worklet';
-  const { bodyColors } = style;
-  const glowOpacity = 0.8 * moon.illuminatedFraction;
   canvas.rotate(scene.moonAngles.northDeg + 90, 0, 0);
-  drawGlow(canvas, ORIGIN, 3, { color: bodyColors.moonGlow, opacity: glowOpacity });
   drawCircle(canvas, ORIGIN, 1, { color: bodyColors.moonUnlit });
   clipToSvgPath(canvas, scene.moonPhasePath);
   drawCircle(canvas, ORIGIN, 1, { color: bodyColors.moon });
-  MARIA.forEach((mare) => {
-    canvas.save();
-    canvas.translate(mare.x, mare.y);
-    canvas.scale(mare.radiusX, mare.radiusY);
-    drawGlow(canvas, ORIGIN, 1, { color: bodyColors.mare, opacity: 1, stops: MARE_STOPS });
-    canvas.restore();
-  });
+  const maria = MARIA.map(({ x, y, radiusX, radiusY }) => ({
+    center: { x, y },
+    radius: radiusX,
+    radiusY,
+    color: bodyColors.mare,
+    opacity: 1,
+  }));
+  drawGlows(canvas, maria, MARE_STOPS);
 }
 
 /** Draws `body` with radius 1 at the origin. */
 function drawBodyMark(canvas: SkCanvas, body: MapBody, input: LayerInput) {
   'worklet';
-  const { bodyColors } = input.style;
-  const color = bodyColors[body.id];
+  const color = input.style.bodyColors[body.id];
   if (body.id === 'moon') {
-    drawMoon(canvas, body, input);
+    drawMoon(canvas, input);
   } else if (body.id === 'sun') {
-    drawGlow(canvas, ORIGIN, 4, { color: bodyColors.sunGlow, opacity: 0.9 });
     drawCircle(canvas, ORIGIN, 1, { color });
   } else {
-    drawGlow(canvas, ORIGIN, 2, { color, opacity: 0.35 });
     drawCircle(canvas, ORIGIN, 0.58, { color });
     drawCircle(canvas, ORIGIN, 1, { color, opacity: 0.7, strokeWidth: 0.13 });
   }
@@ -91,14 +42,14 @@ function drawBodyMark(canvas: SkCanvas, body: MapBody, input: LayerInput) {
 
 export function drawFaintStars(canvas: SkCanvas, input: LayerInput) {
   'worklet';
-  drawStars(canvas, input, (magnitude) => magnitude > MAX_BRIGHT_MAGNITUDE);
+  drawDots(canvas, listFaintStars(input));
 }
 
 export function drawBrightObjects(canvas: SkCanvas, input: LayerInput) {
   'worklet';
   const { scene, radius, detailZoom } = input;
-  drawLitStars(canvas, input);
-  drawStars(canvas, input, (magnitude) => magnitude <= MAX_BRIGHT_MAGNITUDE);
+  drawGlows(canvas, listGlows(input), GLOW_STOPS);
+  drawDots(canvas, listBrightStars(input));
 
   // In reverse, so that the Moon covers a planet and a new Moon's large mark never hides the Sun.
   const bodies = scene.bodies.filter((body) => isBodyDrawn(body, detailZoom)).reverse();

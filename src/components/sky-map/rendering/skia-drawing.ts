@@ -1,6 +1,7 @@
 /** Drawing primitives. Each disposes of the Skia objects that it creates. */
 import type { SkCanvas, SkPaint, SkPicture, SkShader } from '@shopify/react-native-skia';
 import {
+  BlendMode,
   ClipOp,
   PaintStyle,
   PointMode,
@@ -10,21 +11,34 @@ import {
 } from '@shopify/react-native-skia';
 
 import type { Point } from '@/domain/sky-map/plane';
-import { GLOW_STOPS } from '@/theme/star-style';
 
 /** Fills, unless it has a `strokeWidth`. */
-export interface PaintOptions {
+interface PaintOptions {
   color?: string;
   shader?: SkShader;
   opacity?: number;
   strokeWidth?: number;
 }
 
-interface GlowOptions {
+export interface DotBatch {
+  centers: Point[];
+  radius: number;
   color: string;
   opacity: number;
-  /** Defaults to `GLOW_STOPS`. */
-  stops?: readonly { offset: number; opacity: number }[];
+}
+
+export interface Glow {
+  center: Point;
+  radius: number;
+  /** Makes the glow an ellipse. */
+  radiusY?: number;
+  color: string;
+  opacity: number;
+}
+
+interface OpacityStop {
+  offset: number;
+  opacity: number;
 }
 
 export const ORIGIN: Point = { x: 0, y: 0 };
@@ -61,19 +75,19 @@ export function drawCircle(canvas: SkCanvas, center: Point, radius: number, opti
   drawWithPaint(options, (paint) => canvas.drawCircle(center.x, center.y, radius, paint));
 }
 
-export function drawDots(
-  canvas: SkCanvas,
-  centers: Point[],
-  radius: number,
-  options: PaintOptions,
-) {
+/** Reuses one paint, because on a phone each new one binds its methods again. */
+export function drawDots(canvas: SkCanvas, batches: readonly DotBatch[]) {
   'worklet';
-  // On a phone, drawPoints throws for an empty array.
-  if (centers.length === 0) return;
-  drawWithPaint(options, (paint) => {
-    paint.setStrokeWidth(2 * radius);
+  drawWithPaint({}, (paint) => {
     paint.setStrokeCap(StrokeCap.Round);
-    canvas.drawPoints(PointMode.Points, centers, paint);
+    batches.forEach(({ centers, radius, color, opacity }) => {
+      // On a phone, drawPoints throws for an empty array.
+      if (centers.length === 0) return;
+      paint.setColor(Skia.Color(color));
+      paint.setAlphaf(opacity);
+      paint.setStrokeWidth(2 * radius);
+      canvas.drawPoints(PointMode.Points, centers, paint);
+    });
   });
 }
 
@@ -90,20 +104,29 @@ export function drawSvgPath(canvas: SkCanvas, pathData: string, options: PaintOp
   path.dispose();
 }
 
-export function drawGlow(canvas: SkCanvas, center: Point, radius: number, options: GlowOptions) {
+/** Tints one gradient for all `glows`, because Skia reports each shader to Hermes as a megabyte. */
+export function drawGlows(canvas: SkCanvas, glows: readonly Glow[], stops: readonly OpacityStop[]) {
   'worklet';
-  const stops = options.stops ?? GLOW_STOPS;
-  const channels = Skia.Color(options.color);
   const shader = Skia.Shader.MakeRadialGradient(
-    center,
-    radius,
-    stops.map((stop) =>
-      Float32Array.of(channels[0]!, channels[1]!, channels[2]!, stop.opacity * options.opacity),
-    ),
-    stops.map((stop) => stop.offset),
+    ORIGIN,
+    1,
+    stops.map(({ opacity }) => Float32Array.of(1, 1, 1, opacity)),
+    stops.map(({ offset }) => offset),
     TileMode.Clamp,
   );
-  drawCircle(canvas, center, radius, { shader });
+  drawWithPaint({ shader }, (paint) =>
+    glows.forEach(({ center, radius, radiusY, color, opacity }) => {
+      const colorFilter = Skia.ColorFilter.MakeBlend(Skia.Color(color), BlendMode.SrcIn);
+      paint.setColorFilter(colorFilter);
+      paint.setAlphaf(opacity);
+      canvas.save();
+      canvas.translate(center.x, center.y);
+      canvas.scale(radius, radiusY ?? radius);
+      canvas.drawCircle(0, 0, 1, paint);
+      canvas.restore();
+      colorFilter.dispose();
+    }),
+  );
   shader.dispose();
 }
 

@@ -1,5 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
 
+import { formatSkyObjectId } from '@/domain/catalog/sky-object';
 import {
   applyCameraChange,
   createMapView,
@@ -9,6 +10,7 @@ import {
 import { getBody } from '@/domain/sky-map/sky-frame';
 import { computeSkyScene } from '@/domain/sky-map/sky-scene';
 import { applyLocale, i18n } from '@/i18n/i18n';
+import { getSkyObjectName } from '@/i18n/sky-object-name';
 import { NORMAL_THEME } from '@/theme/theme';
 
 import {
@@ -24,14 +26,17 @@ import {
 import {
   ALL_LAYERS,
   EVENING_MS,
+  HIPS,
   PHONE_VIEWPORT,
   toExpectedMapPoint,
 } from '../../../../tests/sky-map-fixtures';
 import { createMapStyle } from './map-style';
 import { createSkyRenderer } from './sky-renderer';
+import { getSkyProgram } from './sky-shader';
 import { styleScene } from './styled-scene';
 
 const VIEW = createMapView(WHOLE_SKY_CAMERA, 0, PHONE_VIEWPORT);
+const MANSION_CONTENT = { ...ALL_LAYERS, selectedObject: { kind: 'mansion', index: 3 } };
 
 function createStyle(content) {
   applyLocale({ language: 'en', numberingSystem: 'latin', uses24HourClock: true });
@@ -40,7 +45,9 @@ function createStyle(content) {
     theme: NORMAL_THEME,
     qiblaBearingDeg: 244,
     paragraphBuilder: createTestParagraphBuilder('ltr'),
+    skyProgram: getSkyProgram(),
     t: i18n.t,
+    getObjectName: getSkyObjectName,
     language: 'en',
     fontScale: 1,
   });
@@ -48,6 +55,13 @@ function createStyle(content) {
 
 const createScene = (instantMs, content) =>
   styleScene(computeSkyScene(instantMs, RIYADH, content), NORMAL_THEME);
+
+function renderHourlyFrames(renderer, style, frameCount) {
+  for (let hour = 0; hour < frameCount; hour++) {
+    const scene = createScene(EVENING_MS + hour * 3_600_000, MANSION_CONTENT);
+    renderer.renderFrame({ scene, style, view: VIEW, obstacles: [] });
+  }
+}
 
 /** Returns the red, green and blue that the map has at a screen point. */
 function readColor(point, { instantMs = EVENING_MS, milkyWay = false, view = VIEW } = {}) {
@@ -70,18 +84,20 @@ function readColor(point, { instantMs = EVENING_MS, milkyWay = false, view = VIE
 
 const locatePosition = (position) => toScreenPoint(VIEW, toExpectedMapPoint(position));
 
-/** Lists the Skia objects that the renderer creates from now on. */
-function trackCreatedObjects({ skyProgram, paragraphBuilder }) {
+/** Returns a function that counts the Skia objects created from now on and not disposed of. */
+function trackLiveObjects({ skyProgram, paragraphBuilder }) {
   const spies = [
     jest.spyOn(Object.getPrototypeOf(Skia.PictureRecorder()), 'finishRecordingAsPicture'),
     jest.spyOn(Skia, 'PictureRecorder'),
     jest.spyOn(Skia, 'Paint'),
+    jest.spyOn(Skia.ColorFilter, 'MakeBlend'),
     jest.spyOn(Skia.Path, 'MakeFromSVGString'),
     jest.spyOn(Skia.Shader, 'MakeRadialGradient'),
     jest.spyOn(skyProgram.effect, 'makeShaderWithChildren'),
     jest.spyOn(paragraphBuilder, 'build'),
   ];
-  return () => spies.flatMap((spy) => spy.mock.results.map(({ value }) => value));
+  return () =>
+    spies.flatMap((spy) => spy.mock.results).filter(({ value }) => !value.ref.isDeleted()).length;
 }
 
 /** Lists the functions that `worklet` captures, at any depth, that the UI thread cannot call. */
@@ -100,25 +116,47 @@ describe('createSkyRenderer', () => {
   });
 
   it('holds no more Skia objects after a second day of slider steps than after the first', () => {
-    const content = { ...ALL_LAYERS, selectedObject: { kind: 'mansion', index: 3 } };
-    const style = createStyle(content);
-    const listCreatedObjects = trackCreatedObjects(style);
+    const style = createStyle(MANSION_CONTENT);
+    const countLiveObjects = trackLiveObjects(style);
     const renderer = createSkyRenderer();
-    const countLiveObjects = () =>
-      listCreatedObjects().filter(({ ref }) => !ref.isDeleted()).length;
-    const renderDay = () => {
-      for (let hour = 0; hour <= 24; hour++) {
-        const scene = createScene(EVENING_MS + hour * 3_600_000, content);
-        renderer.renderFrame({ scene, style, view: VIEW, obstacles: [] });
-      }
-      return countLiveObjects();
-    };
+    renderHourlyFrames(renderer, style, 24);
+    const firstCount = countLiveObjects();
 
-    const [firstCount, secondCount] = [renderDay(), renderDay()];
+    renderHourlyFrames(renderer, style, 24);
+
+    expect(countLiveObjects()).toBe(firstCount);
+  });
+
+  it('releases every Skia object when it is disposed of', () => {
+    const style = createStyle(MANSION_CONTENT);
+    const countLiveObjects = trackLiveObjects(style);
+    const renderer = createSkyRenderer();
+    renderHourlyFrames(renderer, style, 2);
+    expect(countLiveObjects()).toBeGreaterThan(0);
+
     renderer.dispose();
 
-    expect(firstCount).toBeGreaterThan(0);
-    expect([secondCount, countLiveObjects()]).toEqual([firstCount, 0]);
+    expect(countLiveObjects()).toBe(0);
+  });
+
+  it('shares a few gradients among all the glows of a scene', () => {
+    const makeGradient = jest.spyOn(Skia.Shader, 'MakeRadialGradient');
+
+    renderHourlyFrames(createSkyRenderer(), createStyle(MANSION_CONTENT), 1);
+
+    expect(makeGradient.mock.calls.length).toBeLessThan(5);
+  });
+
+  it('names the Moon, Aldebaran and Orion where they are close together', () => {
+    const content = { ...ALL_LAYERS, layers: { ...ALL_LAYERS.layers, mansions: false } };
+    const scene = createScene(EVENING_MS, content);
+    const renderer = createSkyRenderer();
+
+    renderer.renderFrame({ scene, style: createStyle(content), view: VIEW, obstacles: [] });
+
+    expect(renderer.getLabelTargets().map(({ object }) => formatSkyObjectId(object))).toEqual(
+      expect.arrayContaining(['planet-moon', `star-${HIPS.aldebaran}`, 'constellation-Ori']),
+    );
   });
 
   it.each([
