@@ -31,6 +31,15 @@ export const screenStates: ScreenState[] = [
     scenario: { now: '2027-08-20T16:00+03:00' },
   },
   {
+    name: 'lunar-mansions-list',
+    path: '/heritage',
+    prepareState: async (page) => {
+      const rows = page.getByTestId('mansion-row');
+      await rows.nth(27).waitFor();
+      await rows.first().evaluate((row) => row.scrollIntoView());
+    },
+  },
+  {
     name: 'lunar-mansions-guide',
     path: '/heritage',
     prepareState: (page, t) =>

@@ -72,7 +72,7 @@ export function SkyObjectNames({
         </View>
         {children}
       </View>
-      <View className={isStacked ? 'items-start' : 'max-w-[50%] items-end'}>
+      <View className={isStacked ? 'items-start' : 'max-w-[45%] items-end'}>
         {!isArabic && nameArabic !== null && <RowArabicName name={nameArabic} align={align} />}
         {captions.map((caption) => (
           <AppText key={caption} variant="caption" color="textTertiary" align={align}>

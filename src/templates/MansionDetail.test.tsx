@@ -67,10 +67,11 @@ describe('Mansion Detail', () => {
     ).toBeVisible();
   });
 
-  it('names the transit of a mansion that is only low in the dark', async () => {
+  it('names only the transit of a mansion that is only low in the dark', async () => {
     await renderApp('/mansions/20');
 
     expect(screen.getByText(/It is highest at 10:\d\d, in daylight or twilight\.$/)).toBeVisible();
+    expect(screen.queryByText('Best after dark')).toBeNull();
   });
 
   it.each([

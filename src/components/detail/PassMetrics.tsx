@@ -46,7 +46,7 @@ interface PassMetricsProps {
 /** The times of rise, transit and set, and the best dark hour. */
 export function PassMetrics({
   object,
-  outlook: { present, pass, bestDarkMoment },
+  outlook: { present, pass, bestDarkMoment, advice },
 }: PassMetricsProps) {
   const { t } = useTranslation();
   const { formatCompassPoint, formatDate, formatDegrees, formatTime, formatWeekday } =
@@ -110,7 +110,7 @@ export function PassMetrics({
   return (
     <View className="mt-3 gap-3">
       <MetricRow metrics={metrics} />
-      {bestDarkMoment && (
+      {bestDarkMoment && advice.status !== 'highestInDaylight' && (
         <InlineMetric {...createAltitudeMetric(t('tonight.bestDarkHour'), bestDarkMoment)} />
       )}
       {hasNoMoonrise && (

@@ -35,6 +35,12 @@ function listMarkerPositions({ marker, horizonY }: AltitudePlot): LabelPosition[
   ];
 }
 
+/** Returns the y above the marker at which a label of `size` clears the curve on both sides. */
+function findYAboveCurve({ marker, points }: AltitudePlot, size: Size): number {
+  const nearbyPoints = points.filter(({ x }) => Math.abs(x - marker.x) <= size.width);
+  return Math.min(...nearbyPoints.map(({ y }) => y)) - LABEL_OFFSET;
+}
+
 /** Returns positions in the shaded area, where that is tall and wide enough for the label. */
 function listDarkPositions(
   { darkRanges, points, horizonY }: AltitudePlot,
@@ -68,6 +74,7 @@ export function layOutAltitudeLabels(plot: AltitudePlot, texts: AltitudeTexts): 
       createTextLabel(texts.marker, STYLES.marker, (size) => [
         clampPosition({ x: marker.x, y: horizonLabelY }, size, bounds),
         ...listMarkerPositions(plot),
+        clampPosition({ x: marker.x, y: findYAboveCurve(plot, size) }, size, bounds),
       ]),
       createTextLabel(texts.afterDark, STYLES.area, (size) => listDarkPositions(plot, size)),
       createTextLabel(texts.horizon, STYLES.axis, () =>

@@ -7,7 +7,8 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { Glow } from '../graphics/Glow';
 import { createLinePath, createRadialLinesPath } from '../graphics/svg-path';
-import { FigureLayer } from '../star-chart/FigureLayer';
+import { FigureLines } from '../star-chart/FigureLines';
+import { FigureStars } from '../star-chart/FigureStars';
 
 const STAR_ZOOM = 10;
 const TICK_ANGLES_DEG = Array.from({ length: 60 }, (_, index) => 6 * index);
@@ -36,7 +37,8 @@ export function InsetLayer({ inset, ring }: { inset: MansionInset; ring: Disc })
         <Glow x={0} y={0} radius={radius} color={colors.mapHighlight} opacity={0.7} />
         <Path d={ticksPath} stroke={colors.heritage} strokeWidth={0.5} />
       </G>
-      <FigureLayer figure={inset.figure} zoom={STAR_ZOOM} />
+      <FigureLines lines={inset.figure.lines} zoom={STAR_ZOOM} />
+      <FigureStars stars={inset.figure.stars} zoom={STAR_ZOOM} />
     </>
   );
 }

@@ -45,6 +45,7 @@ export function MansionChart({ mansion, nowMs }: { mansion: Mansion; nowMs: numb
         next: getName(1),
       })}
       field={layout.field}
+      figureLines={inset ? [] : layout.figure.lines}
       bodies={bodies}
       labels={labels}
       topFade="belowHeader"

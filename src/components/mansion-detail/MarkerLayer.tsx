@@ -7,7 +7,7 @@ import { isCompactAsterism } from '@/domain/star-chart/mansion-chart';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Glow } from '../graphics/Glow';
-import { FigureLayer } from '../star-chart/FigureLayer';
+import { FigureStars } from '../star-chart/FigureStars';
 import { createFigureLinesPath, getChartZoom } from '../star-chart/star-paths';
 
 const CLUSTER_GLOW_SCALE = 1.5;
@@ -40,7 +40,7 @@ export const MarkerLayer = memo(function MarkerLayer({ mansion, layout }: Marker
           opacity={0.45}
         />
       )}
-      {!isCompactAsterism(mansion) && <FigureLayer figure={figure} zoom={zoom} />}
+      {!isCompactAsterism(mansion) && <FigureStars stars={figure.stars} zoom={zoom} />}
       {ring && (
         <Circle
           cx={ring.x}

@@ -9,11 +9,13 @@ import type { LabelPosition } from '@/domain/star-chart/label-layout';
 import { getLabelBox, layOutLabels, listPositionsAround } from '@/domain/star-chart/label-layout';
 import type { MansionChartLayout } from '@/domain/star-chart/mansion-chart';
 import type { MansionInset } from '@/domain/star-chart/mansion-inset';
+import type { Disc } from '@/domain/star-chart/shapes';
 import { listPolylineSegments } from '@/domain/star-chart/shapes';
 import { loadMansionText } from '@/i18n/load-heritage-texts';
 import { getSkyObjectName } from '@/i18n/sky-object-name';
 
 import { estimateTextSize } from '../graphics/estimate-text-size';
+import { getPolarPoint } from '../graphics/svg-path';
 import type { PositionedLabel, TextLabel } from '../graphics/text-label';
 import { createTextLabel } from '../graphics/text-label';
 import {
@@ -38,6 +40,7 @@ const EDGE_GAP = 8;
 const MAGNIFICATION_LABEL_OFFSET = 15;
 /** The first space, or the hyphen of a name that has none. */
 const LINE_BREAK_PATTERN = / |-(?=[^ ]*$)/;
+const OUTLINE_STEP_DEG = 30;
 const ECLIPTIC_SCALE_HEIGHT = 4;
 /** Above the scale, then below it. */
 const ECLIPTIC_LABEL_OFFSETS = [-17, 12];
@@ -93,6 +96,13 @@ function createMagnificationLabel(
   };
 }
 
+function listOutlinePoints({ x, y, radius }: Disc): Point[] {
+  return Array.from({ length: 360 / OUTLINE_STEP_DEG + 1 }, (_, index) => {
+    const offset = getPolarPoint(radius, index * OUTLINE_STEP_DEG);
+    return { x: x + offset.x, y: y + offset.y };
+  });
+}
+
 /** Labels are in order of priority: a later one is dropped where an earlier one leaves no room. */
 export function layOutMansionLabels(
   { mansion, layout, bodies, inset }: MansionScene,
@@ -143,7 +153,9 @@ export function layOutMansionLabels(
       avoidedSegments: [
         ...avoidedSegments,
         ...contextFigure.lines,
-        ...[sector.startEdge, sector.endEdge].flatMap(listPolylineSegments),
+        ...[sector.startEdge, sector.endEdge, ring ? listOutlinePoints(ring) : []].flatMap(
+          listPolylineSegments,
+        ),
         ...(ring && inset ? [{ start: ring, end: inset }] : []),
       ],
     },

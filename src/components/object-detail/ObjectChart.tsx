@@ -23,7 +23,7 @@ import {
   listFieldStarLabels,
   listFigureLabels,
 } from '../star-chart/chart-labels';
-import { FigureLayer } from '../star-chart/FigureLayer';
+import { FigureStars } from '../star-chart/FigureStars';
 import { getChartZoom } from '../star-chart/star-paths';
 import { StarChart } from '../star-chart/StarChart';
 
@@ -81,11 +81,12 @@ export function ObjectChart({ object, instantMs }: { object: CatalogObject; inst
     <StarChart
       description={t('starChart.objectLabel', { name: getSkyObjectName(object, language) })}
       field={field}
+      figureLines={figure.lines}
       bodies={bodies}
       labels={labels}
       topFade="behindHeader"
     >
-      <FigureLayer figure={figure} zoom={getChartZoom(field.projection)} />
+      <FigureStars stars={figure.stars} zoom={getChartZoom(field.projection)} />
       {reticle && <Reticle {...reticle} />}
     </StarChart>
   );

@@ -4,15 +4,18 @@ import Svg from 'react-native-svg';
 import type { Size } from '@/domain/sky-map/plane';
 import type { ChartBody } from '@/domain/star-chart/chart-bodies';
 import { getLabelBox } from '@/domain/star-chart/label-layout';
-import type { StarField } from '@/domain/star-chart/star-field';
+import type { StarField, StarFigure } from '@/domain/star-chart/star-field';
 import { useTheme } from '@/hooks/useTheme';
 import { mixColors } from '@/theme/color-math';
 
+import { ClippedGroup } from '../graphics/ClippedGroup';
 import { Drawing } from '../graphics/Drawing';
 import { DrawingLabels } from '../graphics/DrawingLabels';
 import { estimateTextSize } from '../graphics/estimate-text-size';
 import type { PositionedLabel } from '../graphics/text-label';
 import { BodyMark } from './BodyMark';
+import { FigureLines } from './FigureLines';
+import { getChartZoom } from './star-paths';
 import { StarFieldLayer } from './StarFieldLayer';
 import { VerticalGradient } from './VerticalGradient';
 
@@ -39,6 +42,7 @@ interface StarChartProps {
   /** The text equivalent for screen readers. */
   description: string;
   field: StarField;
+  figureLines: StarFigure['lines'];
   bodies: readonly ChartBody[];
   labels: readonly PositionedLabel[];
   /** `belowHeader` keeps the stars away from a caption in the header. */
@@ -53,6 +57,7 @@ interface StarChartProps {
 export function StarChart({
   description,
   field,
+  figureLines,
   bodies,
   labels,
   topFade,
@@ -61,6 +66,7 @@ export function StarChart({
 }: StarChartProps) {
   const { colors } = useTheme();
   const { width, height, headerBottom } = field.frame;
+  const clipPath = createLabelClipPath(field.frame, labels);
 
   return (
     <Drawing width={width} height={height} label={description}>
@@ -77,7 +83,7 @@ export function StarChart({
           ]}
         />
         {underlay}
-        <StarFieldLayer field={field} clipPath={createLabelClipPath(field.frame, labels)} />
+        <StarFieldLayer field={field} clipPath={clipPath} />
         <VerticalGradient
           size={field.frame}
           stops={[
@@ -87,6 +93,9 @@ export function StarChart({
             { y: height, color: colors.surface, opacity: 1 },
           ]}
         />
+        <ClippedGroup path={clipPath}>
+          <FigureLines lines={figureLines} zoom={getChartZoom(field.projection)} />
+        </ClippedGroup>
         {children}
         {bodies.map((body) => (
           <BodyMark key={body.id} body={body} />

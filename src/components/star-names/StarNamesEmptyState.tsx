@@ -1,11 +1,16 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { EmptyReason } from '@/hooks/useStarNames';
 
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import type { IconName } from '../Icon';
+import { Icon } from '../Icon';
+
+/** In a shorter window the ringed illustration would push the button out of view. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 660;
 
 interface StarNamesEmptyStateProps {
   reason: EmptyReason;
@@ -20,6 +25,7 @@ export function StarNamesEmptyState({
 }: StarNamesEmptyStateProps) {
   const { t } = useTranslation();
   const router = useRouter();
+  const isCompact = useWindowDimensions().height < MIN_ILLUSTRATED_WINDOW_HEIGHT;
   const states: Record<EmptyReason, { icon: IconName; label: string; onPress: () => void }> = {
     noPlace: {
       icon: 'map-marker-outline',
@@ -43,7 +49,7 @@ export function StarNamesEmptyState({
 
   return (
     <EmptyState
-      illustration={icon}
+      illustration={isCompact ? <Icon name={icon} size={32} color="textTertiary" /> : icon}
       title={t(`starNames.empty.${reason}.title`)}
       message={t(`starNames.empty.${reason}.message`)}
     >
