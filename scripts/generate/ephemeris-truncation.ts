@@ -1,4 +1,4 @@
-import type { Series } from '@/domain/astronomy/series';
+import type { PackedSeries } from '@/domain/astronomy/series';
 
 /** Coefficient rows, indexed by the power of time that multiplies them. */
 export type SourceSeries = Record<number, number[][]>;
@@ -43,7 +43,7 @@ export function truncateSeries(
   source: SourceSeries,
   convertRow: RowConverter,
   arcsecPerUnit: number,
-): Series {
+): PackedSeries {
   const series = Object.values(source).map((rows, power) => {
     const weight = arcsecPerUnit * MAX_CENTURIES ** power;
     return (

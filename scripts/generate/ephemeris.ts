@@ -15,7 +15,7 @@ import venus from 'astronomia/data/vsop87Dvenus';
 import { RADIANS_PER_ARCSEC } from '@/domain/astronomy/angles';
 import type { PlanetId } from '@/domain/astronomy/bodies';
 import { KM_PER_AU } from '@/domain/astronomy/bodies';
-import type { OrbitSeries } from '@/domain/astronomy/series';
+import type { PackedOrbitSeries } from '@/domain/astronomy/series';
 
 import type { RowConverter, SourceSeries, Term } from './ephemeris-truncation';
 import { truncateSeries } from './ephemeris-truncation';
@@ -57,7 +57,7 @@ function buildPlanetOrbit(
   source: SourceOrbit,
   semiMajorAxisAu: number,
   minimumDistanceAu: number,
-): OrbitSeries {
+): PackedOrbitSeries {
   const convertAngleRow: RowConverter = (row, power) =>
     convertVsopRow(row, power, 1 / RADIANS_PER_ARCSEC);
   const convertDistanceRow: RowConverter = (row, power) => convertVsopRow(row, power, KM_PER_AU);
@@ -70,7 +70,7 @@ function buildPlanetOrbit(
   };
 }
 
-function buildMoonOrbit(): OrbitSeries {
+function buildMoonOrbit(): PackedOrbitSeries {
   // astronomia declares its empty list of T³ latitude terms as undefined[].
   const source: SourceOrbit = { ...elpMoon, B: { ...elpMoon.B, 3: [] } };
   // The mean longitude W1 is a polynomial: each coefficient becomes a term of zero frequency.
@@ -86,7 +86,7 @@ function buildMoonOrbit(): OrbitSeries {
 }
 
 export function generateEphemeris(): void {
-  const planetOrbits: Record<PlanetId, OrbitSeries> = {
+  const planetOrbits: Record<PlanetId, PackedOrbitSeries> = {
     mercury: buildPlanetOrbit(mercury, 0.387, 0.55),
     venus: buildPlanetOrbit(venus, 0.723, 0.27),
     mars: buildPlanetOrbit(mars, 1.524, 0.37),

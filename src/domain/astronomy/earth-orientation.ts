@@ -1,8 +1,7 @@
 import { MS_PER_DAY } from '../time/units';
 import { RADIANS_PER_ARCSEC } from './angles';
 import { OBLIQUITY_J2000_RAD } from './coordinates';
-import type { Series } from './series';
-import { evaluateSeries } from './series';
+import { evaluateSeries, unpackSeries } from './series';
 import { J2000_MS, toCenturiesTt } from './time-scales';
 import type { Vector3 } from './vector';
 import { rotateAboutX, rotateAboutZ } from './vector';
@@ -17,7 +16,7 @@ export interface EarthOrientation {
 }
 
 // The largest terms of Meeus, Astronomical Algorithms, table 22.A, as cosines. Good to 0.2″.
-const NUTATION_IN_LONGITUDE_ARCSEC: Series = [
+const NUTATION_IN_LONGITUDE_ARCSEC = unpackSeries([
   [
     [17.1996, 3.75324, -33.75704, 0],
     [1.3187, 5.0777, 1256.6639, 0],
@@ -27,15 +26,15 @@ const NUTATION_IN_LONGITUDE_ARCSEC: Series = [
     [0.0712, 0.785, 8328.691, 0],
     [0.0517, 5.035, 1884.966, 0],
   ].flat(),
-];
-const NUTATION_IN_OBLIQUITY_ARCSEC: Series = [
+]);
+const NUTATION_IN_OBLIQUITY_ARCSEC = unpackSeries([
   [
     [9.2025, 2.18244, -33.75704, 0],
     [0.5736, 3.5069, 1256.6639, 0],
     [0.0977, 1.337, 16799.418, 0],
     [0.0895, 1.223, -67.514, 0],
   ].flat(),
-];
+]);
 
 /** The Earth rotation angle plus precession (IERS Conventions 2010, chapter 5). */
 function computeMeanSiderealTimeRad(instantMs: number, centuriesTt: number): number {
