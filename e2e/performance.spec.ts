@@ -1,0 +1,162 @@
+import { LANGUAGES } from '@/domain/language';
+
+import { TEST_SCENARIO } from '../dev/scenario/scenario';
+import { expect, openApp, resumeAppAt, test } from './support/app';
+import { listEvaluatedAssets } from './support/evaluated-assets';
+import { countRenders, installRenderMonitor, wasRendered } from './support/render-monitor';
+import { getMapCenter, pinchMap } from './support/sky-map';
+
+const TEXT_ASSET_PATHS = [
+  'data/cities.json',
+  ...LANGUAGES.flatMap((language) =>
+    ['app', 'constellations', 'mansions', 'stars'].map(
+      (name) => `locales/${language}/${name}.json`,
+    ),
+  ),
+];
+
+/** An animation records at least this many pictures, even on a busy machine. */
+const MIN_ANIMATION_PICTURE_COUNT = 3;
+
+const openTab = (page, name) => page.getByRole('tab', { name }).click();
+const advanceMinute = (page) => page.clock.fastForward('01:00');
+const getSensorSubscriberCount = (page) =>
+  page.evaluate(() => window.standIns.sensors.getSubscriberCount());
+const setHeading = (page, headingDeg) =>
+  page.evaluate((value) => window.standIns.sensors.setMagneticHeading(value), headingDeg);
+
+/** Resets the clock to the start of the minute first, so that no minute tick is counted. */
+async function expectAnimationWithoutCommits(page, action) {
+  await resumeAppAt(page, TEST_SCENARIO.now);
+  const { commitCount, pictureCount } = await countRenders(page, action);
+  expect(pictureCount).toBeGreaterThanOrEqual(MIN_ANIMATION_PICTURE_COUNT);
+  expect(commitCount).toBe(0);
+}
+
+test.describe('data is parsed on first use', () => {
+  for (const language of ['en', 'ar']) {
+    test(`Today parses only its own strings and the mansion texts in ${language}`, async ({
+      page,
+    }) => {
+      const assetPaths = await listEvaluatedAssets(page, TEXT_ASSET_PATHS, async () => {
+        await openApp(page, '/', { language, notify: ['fajr'] });
+        await page.waitForFunction(() => window.standIns.notifications.getPendingRequests().length);
+      });
+
+      expect(assetPaths).toEqual([
+        `locales/${language}/app.json`,
+        `locales/${language}/mansions.json`,
+      ]);
+    });
+  }
+
+  for (const [path, scenario, expectedAssetPath] of [
+    ['/objects/star-32349', { language: 'ar' }, 'locales/ar/stars.json'],
+    ['/onboarding/city', { places: undefined }, 'data/cities.json'],
+  ]) {
+    test(`${path} parses ${expectedAssetPath}`, async ({ page }) => {
+      const assetPaths = await listEvaluatedAssets(page, TEXT_ASSET_PATHS, () =>
+        openApp(page, path, scenario),
+      );
+
+      expect(assetPaths).toContain(expectedAssetPath);
+    });
+  }
+});
+
+test.describe('animation frames cause no React commit', () => {
+  test.beforeEach(({ page }) => installRenderMonitor(page));
+
+  test('a pinch and a rotation of the map', async ({ page }) => {
+    await openApp(page, '/sky-map');
+    const center = await getMapCenter(page);
+
+    // The first zoom renders the button that returns to the whole sky.
+    const firstZoom = await countRenders(page, () => pinchMap(page, center, { scale: 2 }));
+    expect(firstZoom.commitCount).toBeGreaterThan(0);
+
+    await expectAnimationWithoutCommits(page, () => pinchMap(page, center, { scale: 2 }));
+    await expectAnimationWithoutCommits(page, () => pinchMap(page, center, { rotationDeg: 60 }));
+  });
+
+  test('the map following the compass', async ({ page }) => {
+    await openApp(page, '/sky-map');
+    const activation = await countRenders(page, () =>
+      page.getByRole('button', { name: 'Follow the compass' }).click(),
+    );
+    expect(activation.commitCount).toBeGreaterThan(0);
+
+    await expectAnimationWithoutCommits(page, () => setHeading(page, 300));
+  });
+
+  test('the Qibla dial, which turns while only its hint renders', async ({ page }) => {
+    await openApp(page, '/qibla');
+    await page.getByText('Turn right 32°').waitFor();
+    const dialFace = page.getByTestId('qibla-dial-face');
+    const initialStyle = await dialFace.getAttribute('style');
+
+    await countRenders(page, async () => {
+      await setHeading(page, 141);
+      await page.getByText('Turn right 100°').waitFor();
+    });
+
+    await expect(dialFace).not.toHaveAttribute('style', initialStyle);
+    expect(await wasRendered(page.getByText('Turn right 100°'))).toBe(true);
+    expect(await wasRendered(page.getByRole('img', { name: /Compass dial/ }))).toBe(false);
+  });
+});
+
+test.describe('the minute tick', () => {
+  test.beforeEach(async ({ page }) => {
+    await installRenderMonitor(page);
+    await page.clock.install();
+  });
+
+  test("renders Today's countdown, but not its header, timetable or tab bar", async ({ page }) => {
+    await openApp(page, '/');
+
+    await countRenders(page, () => advanceMinute(page));
+
+    expect(await wasRendered(page.getByRole('timer'))).toBe(true);
+    for (const locator of [
+      page.getByRole('button', { name: 'change place' }),
+      page.getByRole('button', { name: /1448/ }),
+      page.getByRole('listitem').filter({ hasText: 'Fajr' }),
+      page.getByRole('listitem').filter({ hasText: 'Isha' }),
+      page.getByTestId('tab-bar'),
+    ]) {
+      expect(await wasRendered(locator), String(locator)).toBe(false);
+    }
+  });
+
+  test("renders the mansion wheel's hub, but not its labels or the rows", async ({ page }) => {
+    await openApp(page, '/heritage');
+    const wheel = page.getByRole('img').filter({ hasText: 'الجبهة' });
+
+    await countRenders(page, () => advanceMinute(page));
+
+    expect(await wasRendered(wheel)).toBe(true);
+    expect(await wasRendered(wheel.getByText('الجبهة'))).toBe(false);
+    expect(await wasRendered(page.getByTestId('mansion-row').first())).toBe(false);
+  });
+
+  test('renders nothing on tabs out of focus, whose sensors are off', async ({ page }) => {
+    await openApp(page, '/sky-map');
+    await page.getByRole('button', { name: 'Follow the compass' }).click();
+    const focusedCounts = await countRenders(page, () => advanceMinute(page));
+    expect(focusedCounts.commitCount).toBeGreaterThan(0);
+    expect(focusedCounts.pictureCount).toBeGreaterThan(0);
+    expect(await getSensorSubscriberCount(page)).toBe(1);
+
+    for (const name of ['Today', 'Qibla', 'Heritage']) await openTab(page, name);
+    await page.getByRole('button', { name: 'Settings' }).click();
+    await page.getByRole('button', { name: /^About/ }).click();
+    const blurredCounts = await countRenders(page, async () => {
+      await setHeading(page, 300);
+      await advanceMinute(page);
+    });
+
+    expect(blurredCounts).toEqual({ commitCount: 0, pictureCount: 0 });
+    expect(await getSensorSubscriberCount(page)).toBe(0);
+  });
+});
