@@ -34,3 +34,10 @@ test('the dial and the calibration prompt fit a 320×568 screen', async ({ page 
   await expect(page.getByRole('img', { name: /Compass dial/ })).toBeInViewport({ ratio: 1 });
   await expect(page.getByText('in a figure of eight')).toBeInViewport({ ratio: 1 });
 });
+
+test('both ways to add a place fit a 320×568 screen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, '/qibla', { places: [] });
+
+  await expect(page.getByRole('button', { name: 'Choose a city' })).toBeInViewport({ ratio: 1 });
+});

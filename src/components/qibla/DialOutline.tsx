@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/useTheme';
@@ -9,15 +9,17 @@ import { Drawing } from '../graphics/Drawing';
 import { createTicksPath, DIAL_RADII, HUB_STAR_PATH } from './dial-geometry';
 import { DialRosette } from './DialRosette';
 
-const SIZE = 178;
+const WINDOW_HEIGHT_FRACTION = 0.21;
 const STROKE_WIDTH = 1.6;
 
 /** The dial in grey, for the states that have no bearing. `children` cover its centre. */
 export function DialOutline({ children }: { children?: ReactNode }) {
   const { colors } = useTheme();
+  const size = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
+
   return (
-    <Drawing width={SIZE} height={SIZE} label={null}>
-      <CenteredSvg size={SIZE} radius={DIAL_RADII.bezel + STROKE_WIDTH}>
+    <Drawing width={size} height={size} label={null}>
+      <CenteredSvg size={size} radius={DIAL_RADII.bezel + STROKE_WIDTH}>
         <Circle
           r={DIAL_RADII.bezel}
           fill="none"

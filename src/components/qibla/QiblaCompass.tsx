@@ -21,14 +21,16 @@ import { TurnHint } from './TurnHint';
 
 /** The header, hint, metrics, one notice and the tab bar, at the default text size. */
 const HEIGHT_AROUND_DIAL = 350;
+/** What the button of `NearKaabaNotice` adds to that height. */
+const NOTICE_ACTION_HEIGHT = 56;
 const MIN_DIAL_SIZE = 240;
 const MAX_DIAL_SIZE = 430;
 
-/** Follows the window rather than the content, so that a change of notice does not resize it. */
-function useDialSize(): number {
-  const { width, height } = useWindowDimensions();
+/** Measures no content, so that the calibration prompt does not resize the dial. */
+function useDialSize(reservedHeight: number): number {
+  const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const freeHeight = height - insets.top - insets.bottom - HEIGHT_AROUND_DIAL;
+  const freeHeight = height - insets.top - insets.bottom - reservedHeight * Math.max(1, fontScale);
   return Math.min(width, MAX_DIAL_SIZE, Math.max(MIN_DIAL_SIZE, freeHeight));
 }
 
@@ -42,9 +44,9 @@ interface QiblaCompassProps {
 export function QiblaCompass({ place, bearingDeg, distanceKm, heading }: QiblaCompassProps) {
   const { t } = useTranslation();
   const nowMs = useNow();
-  const dialSize = useDialSize();
   const isAligned = useQiblaAlignment(heading, bearingDeg);
   const isNearKaaba = isBearingPositionSensitive(distanceKm, place.source);
+  const dialSize = useDialSize(HEIGHT_AROUND_DIAL + (isNearKaaba ? NOTICE_ACTION_HEIGHT : 0));
   // A short screen has room for either the metrics or a warning without scrolling.
   const isNoticeFirst = (heading.isAccuracyLow || isNearKaaba) && dialSize === MIN_DIAL_SIZE;
   const sunCheck = useMemo(
