@@ -36,8 +36,8 @@ export function TimeZonePicker(props: TimeZonePickerProps) {
       }
       describeEntry={({ timeZone, countryCode }) => ({
         value: timeZone,
-        title: timeZone,
-        subtitle: countryCode === null ? undefined : getRegionName(countryCode, language),
+        title: countryCode === null ? timeZone : getRegionName(countryCode, language),
+        subtitle: countryCode === null ? undefined : timeZone,
         detail: formatTime(nowMs, timeZone),
       })}
       {...props}

@@ -7,6 +7,7 @@ describe('createTimeZoneSearchIndex', () => {
     ['en', 'Asia/Riyadh', 'Asia/Riyadh'],
     ['en', 'new york', 'America/New_York'],
     ['en', 'chatham', 'Pacific/Chatham'],
+    ['en', 'Thailand', 'Asia/Bangkok'],
     ['en', 'utc', 'UTC'],
     ['ar', 'السعودية', 'Asia/Riyadh'],
     ['ar', 'مكة', 'Asia/Riyadh'],

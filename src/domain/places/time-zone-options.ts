@@ -13,11 +13,22 @@ export interface TimeZoneOption {
   cities: City[];
 }
 
+/** Shared zones that IANA's zone.tab assigns to another region than the first one that uses them. */
+const PRIMARY_COUNTRY_CODES: Record<string, string> = {
+  'Asia/Bangkok': 'TH',
+  'Asia/Kuching': 'MY',
+  'Europe/Simferopol': 'UA',
+};
+
 /** Lists every zone in use. Those of the bundled cities come first, in the cities' order. */
 function listTimeZoneOptions(): TimeZoneOption[] {
   const options = new Map<string, TimeZoneOption>();
   const ensureOption = (timeZone: string, countryCode: string | null) => {
-    const option = options.get(timeZone) ?? { timeZone, countryCode, cities: [] };
+    const option = options.get(timeZone) ?? {
+      timeZone,
+      countryCode: PRIMARY_COUNTRY_CODES[timeZone] ?? countryCode,
+      cities: [],
+    };
     options.set(timeZone, option);
     return option;
   };
