@@ -19,8 +19,8 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useOnboardingPlace } from '@/hooks/useOnboardingPlace';
 import { useServices } from '@/hooks/useServices';
 
-const MAX_DOME_WIDTH = 310;
-/** The dome narrows on a short screen, to leave about this height for the text and buttons. */
+const DOME_WIDTH = { min: 150, max: 310 };
+/** The height of the text and buttons at the default text size. The dome narrows to leave it free. */
 const RESERVED_HEIGHT = 380;
 
 export function OnboardingPlace() {
@@ -29,7 +29,8 @@ export function OnboardingPlace() {
   const router = useRouter();
   const services = useServices();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { fontScale, height } = useWindowDimensions();
+  const freeHeight = height - RESERVED_HEIGHT * fontScale;
   const { choosePlace } = useOnboardingPlace();
   // A place exists already when Onboarding runs again after unreadable settings were discarded.
   const savedPlace = useActivePlace();
@@ -49,7 +50,7 @@ export function OnboardingPlace() {
             }
           />
           <View className="grow items-center justify-center">
-            <ZenithDome width={Math.min(MAX_DOME_WIDTH, Math.max(0, height - RESERVED_HEIGHT))} />
+            <ZenithDome width={Math.min(DOME_WIDTH.max, Math.max(DOME_WIDTH.min, freeHeight))} />
           </View>
         </View>
         <StepHeading step="place" />

@@ -45,13 +45,15 @@ export function Places() {
           illustration="map-marker-outline"
           title={t('places.emptyTitle')}
           message={t('places.emptyMessage')}
-        />
+        >
+          <PrivacyNote />
+        </EmptyState>
       ) : (
         <ScrollView
           ref={scrollRef}
           onContentSizeChange={scrollToAddedPlace}
           showsVerticalScrollIndicator={false}
-          contentContainerClassName="py-2.5"
+          contentContainerClassName="grow pt-2.5"
         >
           {places.map((place, index) => (
             <PlaceRow
@@ -70,10 +72,12 @@ export function Places() {
               />
             </PlaceRow>
           ))}
+          <View className="mt-auto px-5 pt-4">
+            <PrivacyNote />
+          </View>
         </ScrollView>
       )}
       <View className="gap-2.5 px-5 py-3">
-        <PrivacyNote />
         <AddGpsPlaceButton variant="secondary" />
         <Button
           icon="plus"

@@ -9,13 +9,14 @@ import { HeritageText } from '@/components/HeritageText';
 import { NightSky } from './NightSky';
 
 const EMBLEM_SIZE = { min: 64, max: 184 };
-/** The height of everything else on the language step. */
+/** The height of everything else on the language step, at the default text size. */
 const RESERVED_HEIGHT = 600;
 
 export function BrandHero() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  const { fontScale, height } = useWindowDimensions();
+  const freeHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT * fontScale;
 
   return (
     <View className="grow items-center justify-center pb-3" style={{ paddingTop: insets.top + 20 }}>
