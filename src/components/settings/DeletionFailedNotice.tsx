@@ -1,19 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { deleteAllData } from '@/actions/delete-all-data';
 import { useServices } from '@/hooks/useServices';
 import { useDeletionStatusStore } from '@/stores/deletion-status.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
 
-import { InlineNotice } from '../InlineNotice';
+import { FloatingNotice } from '../FloatingNotice';
 
 /** Reports a failed "Delete all my data" above Onboarding, because Settings has closed by then. */
 export function DeletionFailedNotice() {
   const { t } = useTranslation();
   const services = useServices();
-  const insets = useSafeAreaInsets();
   const hasDeletionFailed = useDeletionStatusStore((status) => status.hasDeletionFailed);
   const setDeletionFailed = useDeletionStatusStore((status) => status.setDeletionFailed);
   const isOnboarded = usePreferencesStore((preferences) => preferences.onboarded);
@@ -21,16 +18,14 @@ export function DeletionFailedNotice() {
   if (!hasDeletionFailed || isOnboarded) return null;
 
   return (
-    <View className="absolute inset-x-3" style={{ top: insets.top }}>
-      <InlineNotice
-        icon="delete-alert-outline"
-        title={t('settings.deleteData.failedTitle')}
-        message={t('settings.deleteData.failedMessage')}
-        actions={[
-          { label: t('common.retry'), onPress: () => void deleteAllData(services) },
-          { label: t('common.close'), onPress: () => setDeletionFailed(false) },
-        ]}
-      />
-    </View>
+    <FloatingNotice
+      icon="delete-alert-outline"
+      title={t('settings.deleteData.failedTitle')}
+      message={t('settings.deleteData.failedMessage')}
+      actions={[
+        { label: t('common.retry'), onPress: () => void deleteAllData(services) },
+        { label: t('common.close'), onPress: () => setDeletionFailed(false) },
+      ]}
+    />
   );
 }
