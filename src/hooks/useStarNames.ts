@@ -28,10 +28,14 @@ interface StarNames {
 function useMatchingStars(query: string): readonly NamedStar[] {
   const language = useLanguage();
   const { sortedStars, searchIndex } = useMemo(() => {
+    const stars = loadNamedStars();
     const getText = (star: NamedStar) => loadStarText(star.hip, language)!;
     return {
-      sortedStars: sortByName(loadNamedStars(), (star) => getText(star).name, language),
-      searchIndex: createStarSearchIndex((star) => [getText(star).name, getText(star).meaning]),
+      sortedStars: sortByName(stars, (star) => getText(star).name, language),
+      searchIndex: createStarSearchIndex(stars, (star) => [
+        getText(star).name,
+        getText(star).meaning,
+      ]),
     };
   }, [language]);
 

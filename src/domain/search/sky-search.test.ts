@@ -5,7 +5,9 @@ import { searchEntries } from './search-index';
 import { createSkyObjectSearchIndex, createStarSearchIndex } from './sky-search';
 
 describe('createStarSearchIndex', () => {
-  const index = createStarSearchIndex(({ hip }) => (hip === 21421 ? ['The follower'] : []));
+  const index = createStarSearchIndex(loadNamedStars(), ({ hip }) =>
+    hip === 21421 ? ['The follower'] : [],
+  );
 
   it.each([
     'dabaran',

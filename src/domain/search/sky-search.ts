@@ -39,11 +39,12 @@ function getSearchText(object: SkyObject): string {
   }
 }
 
-/** Indexes the named stars by their Arabic, transliterated, international and local names. */
+/** Indexes `stars` by their Arabic, transliterated, international and local names. */
 export function createStarSearchIndex(
+  stars: readonly NamedStar[],
   getLocalNames: (star: NamedStar) => readonly string[],
 ): SearchIndex<NamedStar> {
-  return createSearchIndex(loadNamedStars(), {
+  return createSearchIndex(stars, {
     getNames: getLocalNames,
     getSearchText: (star) => star.searchText,
   });
