@@ -23,6 +23,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
+    { name: 'timings', testMatch: 'timings.ts', timeout: 900_000 },
   ],
   webServer: {
     command: `sirv dev/dist --single --quiet --port ${PREVIEW_PORT}`,
