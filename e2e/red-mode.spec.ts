@@ -14,7 +14,7 @@ function findNonRedPixel({ data, width }) {
   return null;
 }
 
-for (const state of SCREEN_STATES) {
+for (const state of SCREEN_STATES.filter(({ resetsPreferences }) => !resetsPreferences)) {
   test(`red mode shows no green or blue: ${state.name}`, async ({ page }) => {
     await openScreenState(page, state, { redMode: true });
     await expandViewport(page, MAX_HEIGHT);

@@ -23,6 +23,7 @@ export const screenStates: ScreenState[] = [
   },
   {
     name: 'settings-delete-failed',
+    resetsPreferences: true,
     path: '/settings',
     prepareState: async (page, t) => {
       await page.evaluate(() => {

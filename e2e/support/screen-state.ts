@@ -14,6 +14,8 @@ export interface ScreenState {
   name: string;
   path: string;
   scenario?: ScenarioInput;
+  /** The state follows "Delete all my data", which also turns red mode off. */
+  resetsPreferences?: boolean;
   /** Taps and types until the state shows. It runs in every language, so it finds text with `t`. */
   prepareState?: (page: Page, t: Translate) => Promise<unknown>;
 }
