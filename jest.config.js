@@ -43,5 +43,6 @@ module.exports = {
   projects: [domainProject, ...['ios', 'android'].map(createPlatformProject)],
   // The first test of a file also pays for transforming React Native with a cold cache.
   testTimeout: 180_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
 };
