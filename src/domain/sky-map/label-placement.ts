@@ -1,3 +1,5 @@
+import type { BoxIndex } from './box-index';
+import { createBoxIndex, insertBox, overlapsAny } from './box-index';
 import type { MapView } from './camera';
 import type { Box, Point, Size } from './plane';
 
@@ -72,7 +74,9 @@ export const FIGURE_DIRECTIONS: readonly Point[] = [
 /** Moves the point of contact from the middle of a side to a corner as the direction tilts. */
 function getAlignment(component: number): number {
   'worklet';
-  return Math.max(-1, Math.min(1, component * Math.SQRT2));
+  const alignment = component * Math.SQRT2;
+  if (alignment > 1) return 1;
+  return alignment < -1 ? -1 : alignment;
 }
 
 function createLabelBox({ anchorPoint, gap, size }: LabelCandidate, { x, y }: Point): Box {
@@ -103,15 +107,6 @@ function extendFreeEnds({ left, top, right, bottom }: Box, direction: Point): Bo
   };
 }
 
-function overlapsAny({ left, top, right, bottom }: Box, boxes: readonly Box[]): boolean {
-  'worklet';
-  for (let index = 0, count = boxes.length; index < count; index++) {
-    const box = boxes[index]!;
-    if (top < box.bottom && bottom > box.top && left < box.right && right > box.left) return true;
-  }
-  return false;
-}
-
 function isOnVisibleSky({ left, top, right, bottom }: Box, view: MapView): boolean {
   'worklet';
   const { viewport, zenith, radius } = view;
@@ -129,8 +124,9 @@ function isOnVisibleSky({ left, top, right, bottom }: Box, view: MapView): boole
 /** Returns the first free position clear of the marks, or else the first that the label tolerates. */
 function findPlacement(
   candidate: LabelCandidate,
-  occupiedBoxes: readonly Box[],
-  { view, marks, previousLabels }: PlacementConstraints,
+  occupiedBoxes: BoxIndex,
+  marks: BoxIndex,
+  { view, previousLabels }: PlacementConstraints,
 ): PlacedLabel | null {
   'worklet';
   const { labelIndex, directions, isOptional, canShift } = candidate;
@@ -159,13 +155,14 @@ export function placeLabels(
   constraints: PlacementConstraints,
 ): PlacedLabel[] {
   'worklet';
-  const occupiedBoxes = constraints.obstacles.slice();
+  const occupiedBoxes = createBoxIndex(constraints.obstacles);
+  const marks = createBoxIndex(constraints.marks);
   const placedLabels: PlacedLabel[] = [];
   candidates.forEach((candidate) => {
-    const placedLabel = findPlacement(candidate, occupiedBoxes, constraints);
+    const placedLabel = findPlacement(candidate, occupiedBoxes, marks, constraints);
     if (!placedLabel) return;
     placedLabels.push(placedLabel);
-    occupiedBoxes.push(placedLabel.box);
+    insertBox(occupiedBoxes, placedLabel.box);
   });
   return placedLabels;
 }
