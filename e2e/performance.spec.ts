@@ -1,5 +1,6 @@
 import { LANGUAGES } from '@/domain/language';
 
+import englishStrings from '../assets/locales/en/app.json';
 import { TEST_SCENARIO } from '../dev/scenario/scenario';
 import { expect, openApp, resumeAppAt, test } from './support/app';
 import { listEvaluatedAssets } from './support/evaluated-assets';
@@ -24,6 +25,10 @@ const getSensorSubscriberCount = (page) =>
   page.evaluate(() => window.standIns.sensors.getSubscriberCount());
 const setHeading = (page, headingDeg) =>
   page.evaluate((value) => window.standIns.sensors.setMagneticHeading(value), headingDeg);
+
+async function expectNotRendered(locators) {
+  for (const locator of locators) expect(await wasRendered(locator), String(locator)).toBe(false);
+}
 
 /** Resets the clock to the start of the minute first, so that no minute tick is counted. */
 async function expectAnimationWithoutCommits(page, action) {
@@ -102,8 +107,24 @@ test.describe('animation frames cause no React commit', () => {
 
     await expect(dialFace).not.toHaveAttribute('style', initialStyle);
     expect(await wasRendered(page.getByText('Turn right 100°'))).toBe(true);
-    expect(await wasRendered(page.getByRole('img', { name: /Compass dial/ }))).toBe(false);
+    await expectNotRendered([page.getByRole('img', { name: /Compass dial/ })]);
   });
+});
+
+test('a time step renders the ruler, but not the canvas or the buttons', async ({ page }) => {
+  await installRenderMonitor(page);
+  await openApp(page, '/sky-map');
+  const stepButton = page.getByRole('button', { name: englishStrings.skyMap.time.later.hour });
+
+  const { pictureCount } = await countRenders(page, () => stepButton.click());
+
+  expect(pictureCount).toBeGreaterThan(0);
+  expect(await wasRendered(page.getByRole('slider'))).toBe(true);
+  await expectNotRendered([
+    page.getByRole('img', { name: 'Map of the sky' }),
+    page.getByRole('radiogroup'),
+    page.getByRole('button', { name: 'Now', exact: true }),
+  ]);
 });
 
 test.describe('the minute tick', () => {
@@ -118,15 +139,13 @@ test.describe('the minute tick', () => {
     await countRenders(page, () => advanceMinute(page));
 
     expect(await wasRendered(page.getByRole('timer'))).toBe(true);
-    for (const locator of [
+    await expectNotRendered([
       page.getByRole('button', { name: 'change place' }),
       page.getByRole('button', { name: /1448/ }),
       page.getByRole('listitem').filter({ hasText: 'Fajr' }),
       page.getByRole('listitem').filter({ hasText: 'Isha' }),
       page.getByTestId('tab-bar'),
-    ]) {
-      expect(await wasRendered(locator), String(locator)).toBe(false);
-    }
+    ]);
   });
 
   test("renders the mansion wheel's hub, but not its labels or the rows", async ({ page }) => {
@@ -136,8 +155,7 @@ test.describe('the minute tick', () => {
     await countRenders(page, () => advanceMinute(page));
 
     expect(await wasRendered(wheel)).toBe(true);
-    expect(await wasRendered(wheel.getByText('الجبهة'))).toBe(false);
-    expect(await wasRendered(page.getByTestId('mansion-row').first())).toBe(false);
+    await expectNotRendered([wheel.getByText('الجبهة'), page.getByTestId('mansion-row').first()]);
   });
 
   test('renders nothing on tabs out of focus, whose sensors are off', async ({ page }) => {

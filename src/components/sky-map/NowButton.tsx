@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSkyMapStore } from '@/stores/sky-map.store';
 
 import { Button } from '../Button';
 
-export function NowButton() {
+export const NowButton = memo(function NowButton() {
   const { t } = useTranslation();
   const setFixedInstant = useSkyMapStore((store) => store.setFixedInstant);
   return (
@@ -15,4 +16,4 @@ export function NowButton() {
       onPress={() => setFixedInstant(null)}
     />
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Defs, Line, LinearGradient, Path, Stop, Svg } from 'react-native-svg';
 
 import type { TimeUnit } from '@/domain/sky-map/map-time';
@@ -20,6 +21,24 @@ const TICK_HEIGHTS = { major: 18, medium: 12, minor: 6 };
 
 /** The ticks fade towards both ends. */
 const FADE_OPACITIES = [0.2, 0.7, 1, 0.7, 0.2];
+
+const FadeGradient = memo(function FadeGradient({ id, width }: { id: string; width: number }) {
+  const { colors } = useTheme();
+  return (
+    <Defs>
+      <LinearGradient id={id} gradientUnits="userSpaceOnUse" x1={0} x2={width} y1={0} y2={0}>
+        {FADE_OPACITIES.map((opacity, index) => (
+          <Stop
+            key={index}
+            offset={index / (FADE_OPACITIES.length - 1)}
+            stopColor={colors.textSecondary}
+            stopOpacity={opacity}
+          />
+        ))}
+      </LinearGradient>
+    </Defs>
+  );
+});
 
 interface RulerScaleProps {
   instantMs: number;
@@ -45,25 +64,7 @@ export function RulerScale({ instantMs, timeZone, unit, width }: RulerScaleProps
   return (
     <Drawing width={width} height={HEIGHT} label={null}>
       <Svg width={width} height={HEIGHT}>
-        <Defs>
-          <LinearGradient
-            id={fadeId}
-            gradientUnits="userSpaceOnUse"
-            x1={0}
-            x2={width}
-            y1={0}
-            y2={0}
-          >
-            {FADE_OPACITIES.map((opacity, index) => (
-              <Stop
-                key={index}
-                offset={index / (FADE_OPACITIES.length - 1)}
-                stopColor={colors.textSecondary}
-                stopOpacity={opacity}
-              />
-            ))}
-          </LinearGradient>
-        </Defs>
+        <FadeGradient id={fadeId} width={width} />
         <Path
           d={ticks
             .map((tick) => `M${getX(tick)},${BASELINE_Y}v-${TICK_HEIGHTS[tick.rank]}`)

@@ -3,6 +3,7 @@ import { Canvas, Picture } from '@shopify/react-native-skia';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { ComposedGesture } from 'react-native-gesture-handler';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { DerivedValue } from 'react-native-reanimated';
 
@@ -13,12 +14,22 @@ import { useSelectionTracking } from '@/hooks/sky-map/useSelectionTracking';
 import { useSkyPicture } from '@/hooks/sky-map/useSkyPicture';
 import { useSkyScene } from '@/hooks/sky-map/useSkyScene';
 
-/** Memoised, because a Canvas rebuilds its native recorder at each render. */
-const PictureCanvas = memo(function PictureCanvas(props: { picture: DerivedValue<SkPicture> }) {
+interface PictureCanvasProps {
+  picture: DerivedValue<SkPicture>;
+  gesture: ComposedGesture;
+}
+
+/** Memoised: at each render, Canvas rebuilds its recorder and GestureDetector its native handlers. */
+const PictureCanvas = memo(function PictureCanvas({ picture, gesture }: PictureCanvasProps) {
+  const { t } = useTranslation();
   return (
-    <Canvas colorSpace="srgb" style={{ flex: 1 }}>
-      <Picture picture={props.picture} />
-    </Canvas>
+    <GestureDetector gesture={gesture}>
+      <View accessible role="img" aria-label={t('skyMap.canvas')} style={StyleSheet.absoluteFill}>
+        <Canvas colorSpace="srgb" style={{ flex: 1 }}>
+          <Picture picture={picture} />
+        </Canvas>
+      </View>
+    </GestureDetector>
   );
 });
 
@@ -32,7 +43,6 @@ interface SkyCanvasProps {
 
 /** The map. It fills its parent, behind the controls. */
 export function SkyCanvas({ camera, viewport, controlsBox }: SkyCanvasProps) {
-  const { t } = useTranslation();
   const { scene, style } = useSkyScene();
   const obstacles = useMemo(() => (controlsBox ? [controlsBox] : []), [controlsBox]);
   const { picture, getLabelTargets } = useSkyPicture({ scene, style, obstacles }, camera.view);
@@ -40,11 +50,5 @@ export function SkyCanvas({ camera, viewport, controlsBox }: SkyCanvasProps) {
   const gesture = useMapGestures({ ...camera, headerHeight, getLabelTargets });
   useSelectionTracking(scene.highlight, viewport, camera);
 
-  return (
-    <GestureDetector gesture={gesture}>
-      <View accessible role="img" aria-label={t('skyMap.canvas')} style={StyleSheet.absoluteFill}>
-        <PictureCanvas picture={picture} />
-      </View>
-    </GestureDetector>
-  );
+  return <PictureCanvas picture={picture} gesture={gesture} />;
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +12,55 @@ import { RoundButton } from '../RoundButton';
 import { SegmentedControl } from '../SegmentedControl';
 import { TimeRuler } from './TimeRuler';
 
-/** The ruler, its two step buttons and the choice of their unit. */
+const STEPS = {
+  earlier: { icon: 'minus', amount: -1 },
+  later: { icon: 'plus', amount: 1 },
+} as const;
+
+interface StepButtonProps {
+  direction: keyof typeof STEPS;
+  unit: TimeUnit;
+  isDisabled: boolean;
+  onStep: MapTime['shiftTime'];
+}
+
+const StepButton = memo(function StepButton({
+  direction,
+  unit,
+  isDisabled,
+  onStep,
+}: StepButtonProps) {
+  const { t } = useTranslation();
+  const { icon, amount } = STEPS[direction];
+  return (
+    <RoundButton
+      icon={icon}
+      surface="raised"
+      label={t(`skyMap.time.${direction}.${unit}`)}
+      isDisabled={isDisabled}
+      onPress={() => onStep(unit, amount)}
+    />
+  );
+});
+
+interface UnitPickerProps {
+  unit: TimeUnit;
+  onChange: (unit: TimeUnit) => void;
+}
+
+const UnitPicker = memo(function UnitPicker({ unit, onChange }: UnitPickerProps) {
+  const { t } = useTranslation();
+  return (
+    <SegmentedControl
+      label={t('skyMap.time.step')}
+      options={TIME_UNITS.map((value) => ({ value, label: t(`skyMap.time.units.${value}`) }))}
+      value={unit}
+      onChange={onChange}
+    />
+  );
+});
+
+/** The ruler, its two step buttons and the choice of their unit. A drag renders only the ruler. */
 export function TimeControls({ time, valueText }: { time: MapTime; valueText: string }) {
   const { t } = useTranslation();
   const [unit, setUnit] = useState<TimeUnit>('hour');
@@ -24,33 +72,16 @@ export function TimeControls({ time, valueText }: { time: MapTime; valueText: st
   return (
     <View className="gap-2.5 px-3 pb-3">
       <View className="flex-row items-center gap-2">
-        <RoundButton
-          icon="minus"
-          surface="raised"
-          label={t(`skyMap.time.earlier.${unit}`)}
-          isDisabled={isAtMin}
-          onPress={() => time.shiftTime(unit, -1)}
-        />
+        <StepButton direction="earlier" unit={unit} isDisabled={isAtMin} onStep={time.shiftTime} />
         <TimeRuler time={time} unit={unit} valueText={valueText} />
-        <RoundButton
-          icon="plus"
-          surface="raised"
-          label={t(`skyMap.time.later.${unit}`)}
-          isDisabled={isAtMax}
-          onPress={() => time.shiftTime(unit, 1)}
-        />
+        <StepButton direction="later" unit={unit} isDisabled={isAtMax} onStep={time.shiftTime} />
       </View>
       {limitText !== undefined && (
         <AppText role="alert" aria-live="polite" variant="caption" color="warning" align="center">
           {limitText}
         </AppText>
       )}
-      <SegmentedControl
-        label={t('skyMap.time.step')}
-        options={TIME_UNITS.map((value) => ({ value, label: t(`skyMap.time.units.${value}`) }))}
-        value={unit}
-        onChange={setUnit}
-      />
+      <UnitPicker unit={unit} onChange={setUnit} />
     </View>
   );
 }

@@ -35,21 +35,27 @@ export function useSkyScene(): { scene: StyledScene; style: MapStyle } {
   const selectedObject = useSkyMapStore((store) => store.selection?.object ?? null);
   const content = useMemo(() => ({ layers, selectedObject }), [layers, selectedObject]);
 
-  const style = useMemo(() => {
+  const fontlessStyle = useMemo(() => {
     const qibla = place && calculateQibla(observer);
     const qiblaBearingDeg = qibla?.kind === 'bearing' ? qibla.bearingDeg : null;
     return createMapStyle({
       content,
       theme,
       qiblaBearingDeg,
-      paragraphBuilder,
+      paragraphBuilder: null,
       skyProgram: getSkyProgram(),
       t,
       getObjectName: getSkyObjectName,
       language,
       fontScale,
     });
-  }, [content, fontScale, language, observer, paragraphBuilder, place, t, theme]);
+  }, [content, fontScale, language, observer, place, t, theme]);
+
+  // The labels keep their identity when the fonts load, so they are built and serialised only once.
+  const style = useMemo(
+    () => ({ ...fontlessStyle, paragraphBuilder }),
+    [fontlessStyle, paragraphBuilder],
+  );
 
   const scene = useMemo(
     () => styleScene(computeSkyScene(instantMs, observer, content), theme),
