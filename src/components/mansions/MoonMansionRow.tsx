@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,7 +18,13 @@ import { Touchable } from '../Touchable';
 import { MiniatureWheel } from './MiniatureWheel';
 
 /** The Moon's mansion. It spans the screen's width, with its own gutters and a brass line above. */
-export function MoonMansionRow({ nowMs, timeZone }: { nowMs: number; timeZone: string }) {
+export const MoonMansionRow = memo(function MoonMansionRow({
+  nowMs,
+  timeZone,
+}: {
+  nowMs: number;
+  timeZone: string;
+}) {
   const { t } = useTranslation();
   const { locale, formatTime, formatWeekday } = useFormatter();
   const openSkyObject = useOpenSkyObject();
@@ -57,4 +64,4 @@ export function MoonMansionRow({ nowMs, timeZone }: { nowMs: number; timeZone: s
       </View>
     </Touchable>
   );
-}
+});

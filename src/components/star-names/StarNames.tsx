@@ -1,8 +1,7 @@
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView } from 'react-native';
 
-import type { NamedStar } from '@/domain/catalog/load-named-stars';
 import type { StarFilter } from '@/hooks/useStarNames';
 import { useStarNames } from '@/hooks/useStarNames';
 
@@ -26,11 +25,6 @@ export function StarNames() {
   const [filter, setFilter] = useState<StarFilter>('all');
   const deferredQuery = useDeferredValue(query);
   const { stars, favoriteHips, emptyReason } = useStarNames(deferredQuery, filter);
-  const listRef = useRef<FlatList<NamedStar>>(null);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [deferredQuery, filter]);
 
   return (
     <>
@@ -66,7 +60,8 @@ export function StarNames() {
         />
       ) : (
         <FlatList
-          ref={listRef}
+          // A new list starts at the top and renders one screen of rows, not its whole window.
+          key={`${filter} ${deferredQuery}`}
           testID="star-list"
           data={stars}
           keyExtractor={({ hip }) => String(hip)}
