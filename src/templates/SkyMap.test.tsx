@@ -97,6 +97,14 @@ describe('search', () => {
     );
     expect(screen.queryByText('Sun')).toBeNull();
   });
+
+  it('lists the Sun in the last minutes before it sets', async () => {
+    await renderApp('/sky-map', { now: '2027-01-18T17:26+03:00' });
+
+    pressButton('Search the sky');
+
+    expect(screen.getByRole('button', { name: 'Sun' })).toHaveTextContent(/west, 0° up/);
+  });
 });
 
 describe('the card of a selected object', () => {

@@ -54,7 +54,7 @@ export const SearchResults = memo(function SearchResults({ query, onSelect }: Se
       }
       renderItem={({ item }) => (
         <SkyObjectRow object={item} onPress={() => onSelect(item)}>
-          <PositionText position={getPosition(item)} />
+          <PositionText object={item} position={getPosition(item)} />
         </SkyObjectRow>
       )}
     />

@@ -28,7 +28,9 @@ import { TimeShiftNote } from './TimeShiftNote';
 function DisplayedPosition({ object }: { object: SkyObject }) {
   const { instantMs } = useMapTime();
   const { observer } = useViewpoint();
-  return <PositionText position={calculateObjectPosition(object, instantMs, observer)} />;
+  return (
+    <PositionText object={object} position={calculateObjectPosition(object, instantMs, observer)} />
+  );
 }
 
 /** Names the selected object, says where to look, and leads to its details. */

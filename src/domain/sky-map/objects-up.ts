@@ -1,7 +1,9 @@
 import { BODY_IDS } from '@/domain/astronomy/bodies';
+import { getLatitudeDeg } from '@/domain/astronomy/vector';
 import { loadConstellations } from '@/domain/catalog/load-constellations';
 import { loadNamedStars } from '@/domain/catalog/load-named-stars';
 import type { SkyObject } from '@/domain/catalog/sky-object';
+import { isAboveHorizon } from '@/domain/catalog/sky-object-position';
 import { loadMansions } from '@/domain/mansions/load-mansions';
 
 import { getObjectDirection } from './highlight';
@@ -23,5 +25,5 @@ export function listObjectsUp(frame: SkyFrame): SkyObject[] {
     loadMansions().map(({ index }): SkyObject => ({ kind: 'mansion', index })),
   ]
     .flat()
-    .filter((object) => getObjectDirection(object, frame).z > 0);
+    .filter((object) => isAboveHorizon(object, getLatitudeDeg(getObjectDirection(object, frame))));
 }

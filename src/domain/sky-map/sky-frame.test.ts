@@ -1,4 +1,4 @@
-import { Body } from 'astronomy-engine';
+import { Body, Observer, SearchRiseSet } from 'astronomy-engine';
 import fc from 'fast-check';
 
 import { getStarIndex } from '@/domain/catalog/stars';
@@ -59,6 +59,17 @@ describe('computeSkyFrame', () => {
 
     expect(Math.abs(altitudeDeg - 32)).toBeLessThan(1);
     expect(x).toBeCloseTo(0, 1);
+  });
+
+  it('keeps the Sun up until its upper limb sets', () => {
+    const observer = new Observer(RIYADH.latitudeDeg, RIYADH.longitudeDeg, 0);
+    const sunsetMs = SearchRiseSet(Body.Sun, observer, -1, new Date(EVENING_MS), 1).date.getTime();
+
+    const frames = [-30_000, 30_000].map((offsetMs) =>
+      computeSkyFrame(sunsetMs + offsetMs, RIYADH),
+    );
+
+    expect(frames.map((frame) => getBody(frame, 'sun').isUp)).toEqual([true, false]);
   });
 
   it('leaves out a star below the horizon', () => {

@@ -2,7 +2,9 @@ import type { Observer } from '@/domain/astronomy/observer';
 import type { SkyBody } from '@/domain/astronomy/sky-snapshot';
 import { computeSkySnapshot } from '@/domain/astronomy/sky-snapshot';
 import type { Matrix3 } from '@/domain/astronomy/vector';
+import { getLatitudeDeg } from '@/domain/astronomy/vector';
 import { loadStarCatalog } from '@/domain/catalog/load-star-catalog';
+import { isAboveHorizon } from '@/domain/catalog/sky-object-position';
 
 import type { Point } from './plane';
 import type { PackedPoints } from './projection';
@@ -13,6 +15,8 @@ export interface MapBody extends Pick<
   'id' | 'direction' | 'magnitude' | 'illuminatedFraction'
 > {
   point: Point;
+  /** From its rise to its set. The `point` of the Sun or Moon can then be just outside the disc. */
+  isUp: boolean;
 }
 
 export interface SkyFrame {
@@ -35,6 +39,7 @@ export function computeSkyFrame(instantMs: number, observer: Observer): SkyFrame
       magnitude,
       illuminatedFraction,
       point: projectDirection(direction),
+      isUp: isAboveHorizon({ kind: 'planet', body: id }, getLatitudeDeg(direction)),
     })),
   };
 }

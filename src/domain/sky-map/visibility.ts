@@ -1,6 +1,5 @@
 import { loadStarCatalog } from '@/domain/catalog/load-star-catalog';
 
-import { isAboveHorizon } from './projection';
 import type { MapBody } from './sky-frame';
 
 /** Stars of one magnitude step and one colour step, which are drawn in one call. */
@@ -43,7 +42,7 @@ export function isTelescopicBody(id: MapBody['id']): boolean {
 export function isBodyDrawn(body: MapBody, detailZoom: number): boolean {
   'worklet';
   return (
-    isAboveHorizon(body.point) &&
+    body.isUp &&
     (!isTelescopicBody(body.id) || getLimitingMagnitude(detailZoom) === CATALOG_MAGNITUDE)
   );
 }
