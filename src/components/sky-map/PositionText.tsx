@@ -10,7 +10,8 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { AppText } from '../AppText';
 
 interface PositionTextProps {
-  object: SkyObject;
+  /** With it, the Sun and the Moon are up until their upper limb sets. */
+  object?: SkyObject;
   position: HorizontalCoordinates;
 }
 
@@ -21,7 +22,8 @@ export function PositionText({ object, position }: PositionTextProps) {
   const { altitudeDeg, azimuthDeg } = position;
 
   function describePosition(): string {
-    if (!isAboveHorizon(object, altitudeDeg)) return t('common.belowHorizon');
+    const isUp = object ? isAboveHorizon(object, altitudeDeg) : altitudeDeg > 0;
+    if (!isUp) return t('common.belowHorizon');
     const altitude = formatDegrees(Math.max(0, applyRefraction(altitudeDeg)));
     if (altitudeDeg >= OVERHEAD_ALTITUDE_DEG) return t('skyMap.position.overhead', { altitude });
     const direction = formatCompassPoint(azimuthDeg, 'long');
