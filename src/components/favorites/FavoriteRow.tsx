@@ -37,7 +37,7 @@ export function FavoriteRow({ entry: { object, position }, onRemove }: FavoriteR
         </View>
       }
     >
-      {position && <PositionText position={position} />}
+      {position && <PositionText object={object} position={position} />}
     </SkyObjectRow>
   );
 }

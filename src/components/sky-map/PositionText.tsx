@@ -10,8 +10,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { AppText } from '../AppText';
 
 interface PositionTextProps {
-  /** With it, the Sun and the Moon are up until their upper limb sets. */
-  object?: SkyObject;
+  object: SkyObject;
   position: HorizontalCoordinates;
 }
 
@@ -22,8 +21,7 @@ export function PositionText({ object, position }: PositionTextProps) {
   const { altitudeDeg, azimuthDeg } = position;
 
   function describePosition(): string {
-    const isUp = object ? isAboveHorizon(object, altitudeDeg) : altitudeDeg > 0;
-    if (!isUp) return t('common.belowHorizon');
+    if (!isAboveHorizon(object, altitudeDeg)) return t('common.belowHorizon');
     const altitude = formatDegrees(Math.max(0, applyRefraction(altitudeDeg)));
     if (altitudeDeg >= OVERHEAD_ALTITUDE_DEG) return t('skyMap.position.overhead', { altitude });
     const direction = formatCompassPoint(azimuthDeg, 'long');

@@ -71,6 +71,7 @@ describe('decideShowOnMap', () => {
 
   it.each([
     ['the Sun just after sunrise', 'planet-sun', '2027-01-18T07:00+03:00'],
+    ['the Sun two minutes before sunset', 'planet-sun', '2027-01-18T17:26+03:00'],
     ['the Moon by day', 'planet-moon', '2027-01-18T15:00+03:00'],
     ['a young crescent low in twilight', 'planet-moon', '2027-01-09T18:05+03:00'],
   ])('keeps the time for %s', (_description, id, instant) => {

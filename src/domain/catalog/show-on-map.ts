@@ -41,7 +41,9 @@ export function decideShowOnMap(
   observer: Observer,
 ): ShowOnMapDecision {
   const position = calculateObjectPosition(object, instantMs, observer);
-  if (isLuminary(object) && position.altitudeDeg > 0) return { status: 'upNow', position };
+  if (isLuminary(object) && isAboveHorizon(object, position.altitudeDeg)) {
+    return { status: 'upNow', position };
+  }
 
   const shiftTime = (status: TimeShiftDecision['status'], event: PassEvent): TimeShiftDecision => ({
     status,
