@@ -139,9 +139,10 @@ function findPlacement(
     const direction = directions[directionIndex]!;
     const idealBox = createLabelBox(candidate, direction);
     const box = canShift ? shiftInside(idealBox, view.viewport) : idealBox;
+    if (overlapsAny(box, occupiedBoxes)) continue;
     const isClearOfMarks = !overlapsAny(isOptional ? extendFreeEnds(box, direction) : box, marks);
     if (!isClearOfMarks && (fallback || (isOptional && overlapsAny(box, marks)))) continue;
-    if (!isOnVisibleSky(box, view) || overlapsAny(box, occupiedBoxes)) continue;
+    if (!isOnVisibleSky(box, view)) continue;
     const placement = { labelIndex, directionIndex, box };
     if (isClearOfMarks) return placement;
     fallback = placement;

@@ -97,10 +97,13 @@ export function listIndexedPoints(
 ): Point[] {
   'worklet';
   const listedPoints: Point[] = [];
+  let pointCount = 0;
   for (let position = 0, count = indices.length; position < count; position++) {
     const offset = 2 * indices[position]!;
     const x = points[offset]!;
-    if (x !== OFF_MAP_X) listedPoints.push({ x: x * radius, y: points[offset + 1]! * radius });
+    if (x === OFF_MAP_X) continue;
+    // An assignment replaces push, which is a native call in Hermes.
+    listedPoints[pointCount++] = { x: x * radius, y: points[offset + 1]! * radius };
   }
   return listedPoints;
 }
@@ -109,6 +112,7 @@ export function listIndexedPoints(
 export function listSegmentPoints(segments: PackedPoints, radius: number): Point[] {
   'worklet';
   const endPoints: Point[] = [];
+  let pointCount = 0;
   for (let offset = 0, length = segments.length; offset < length; offset += 4) {
     const startX = segments[offset]!;
     const endX = segments[offset + 2]!;
@@ -116,10 +120,8 @@ export function listSegmentPoints(segments: PackedPoints, radius: number): Point
     const startY = segments[offset + 1]!;
     const endY = segments[offset + 3]!;
     if (startX * startX + startY * startY > 1 && endX * endX + endY * endY > 1) continue;
-    endPoints.push(
-      { x: startX * radius, y: startY * radius },
-      { x: endX * radius, y: endY * radius },
-    );
+    endPoints[pointCount++] = { x: startX * radius, y: startY * radius };
+    endPoints[pointCount++] = { x: endX * radius, y: endY * radius };
   }
   return endPoints;
 }

@@ -28,14 +28,21 @@ function listStarBatches(
 ): DotBatch[] {
   'worklet';
   const { scene, style, radius, detailZoom } = input;
-  return style.starGroups
-    .filter(({ magnitude }) => magnitude > minMagnitude && magnitude <= maxMagnitude)
-    .map(({ magnitude, color, starIndices }) => ({
-      centers: listIndexedPoints(scene.starPoints, starIndices, radius),
+  const batches: DotBatch[] = [];
+  for (const { magnitude, color, starIndices } of style.starGroups) {
+    // The groups are sorted by magnitude.
+    if (magnitude > maxMagnitude) break;
+    if (magnitude <= minMagnitude) continue;
+    const centers = listIndexedPoints(scene.starPoints, starIndices, radius);
+    if (centers.length === 0) continue;
+    batches.push({
+      centers,
       radius: getStarRadius(magnitude, detailZoom),
       color,
       opacity: getStarOpacity(magnitude, detailZoom),
-    }));
+    });
+  }
+  return batches;
 }
 
 export function listBrightStars(input: LayerInput): DotBatch[] {
