@@ -33,6 +33,8 @@ export const SearchResults = memo(function SearchResults({ query, onSelect }: Se
 
   return (
     <FlatList
+      // A new list starts at the top and renders one screen of rows, not its whole window.
+      key={query}
       testID="sky-search-results"
       data={objects}
       keyExtractor={formatSkyObjectId}
