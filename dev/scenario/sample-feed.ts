@@ -15,7 +15,7 @@ const RAMADAN_1448 = {
 } as const;
 
 /** Invented rows. The Umm al-Qura table starts Ramadan 1448 on 2027-02-08. */
-export const SAMPLE_DECLARATIONS: Declaration[] = [
+const SAMPLE_DECLARATIONS: Declaration[] = [
   { ...RAMADAN_1448, id: 'sa-1448-09', region: 'SA', gregorianStart: '2027-02-08' },
   { ...RAMADAN_1448, id: 'eg-1448-09', region: 'EG', gregorianStart: '2027-02-09' },
   {
