@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { openApp } from './app';
 import { installRenderMonitor, waitForIdleRendering } from './render-monitor';
@@ -73,7 +74,9 @@ export async function measureResponse(
 
 /** Drags the time slider forward, and awaits `onStep` after each step. */
 export async function dragTimeSlider(page: Page, onStep?: () => Promise<unknown>) {
-  const { x, y, width } = await page.getByRole('slider').boundingBox();
+  const slider = page.getByRole('slider');
+  const initialValue = await slider.getAttribute('aria-valuetext');
+  const { x, y, width } = await slider.boundingBox();
   const moveToStep = (step) =>
     page.mouse.move(x + width - 20 - step * SLIDER_STEP_DISTANCE, y + 20);
   await moveToStep(-2);
@@ -84,6 +87,7 @@ export async function dragTimeSlider(page: Page, onStep?: () => Promise<unknown>
     await onStep?.();
   }
   await page.mouse.up();
+  await expect(slider).not.toHaveAttribute('aria-valuetext', initialValue);
 }
 
 /** Returns the time from each move of a drag until its picture is recorded, before rasterisation. */
