@@ -25,7 +25,7 @@ export function DrawingLabel({ x, y, anchor = 'center', ...textProps }: DrawingL
 
   return (
     <View
-      className="pointer-events-none absolute justify-center"
+      className="absolute justify-center pointer-events-none"
       style={{ ...BOX, left: x - offset, top: y - BOX.height / 2, alignItems }}
     >
       <AppText
