@@ -24,15 +24,27 @@ const SECTOR_STOPS = [
   { offset: 1, opacity: 0.2 },
 ];
 
-/** Lists a tick every `stepDeg`, except at multiples of `skippedStepDeg`. */
-function listTicks(radius: number, length: number, stepDeg: number, skippedStepDeg: number) {
+/** Lists a unit vector every `stepDeg`, except at multiples of `skippedStepDeg`. */
+function listDirections(stepDeg: number, skippedStepDeg: number): Point[] {
+  return Array.from({ length: 360 / stepDeg }, (_, index) => index * stepDeg)
+    .filter((azimuthDeg) => azimuthDeg % skippedStepDeg !== 0)
+    .map((azimuthDeg) => getAzimuthPoint(azimuthDeg, 1));
+}
+
+const TICK_GROUPS = [
+  { directions: listDirections(2, 10), length: 3.5, token: 'borderStrong', strokeWidth: 0.6 },
+  { directions: listDirections(10, 30), length: 6, token: 'borderStrong', strokeWidth: 0.9 },
+  { directions: listDirections(30, 90), length: 11, token: 'textTertiary', strokeWidth: 0.9 },
+] as const;
+
+function listTickEndPoints(directions: Point[], innerRadius: number, outerRadius: number) {
   'worklet';
   const endPoints: Point[] = [];
-  for (let azimuthDeg = 0; azimuthDeg < 360; azimuthDeg += stepDeg) {
-    if (azimuthDeg % skippedStepDeg === 0) continue;
+  for (let index = 0; index < directions.length; index++) {
+    const { x, y } = directions[index]!;
     endPoints.push(
-      getAzimuthPoint(azimuthDeg, radius),
-      getAzimuthPoint(azimuthDeg, radius + length),
+      { x: x * innerRadius, y: y * innerRadius },
+      { x: x * outerRadius, y: y * outerRadius },
     );
   }
   return endPoints;
@@ -54,17 +66,9 @@ function drawHorizonRing(canvas: SkCanvas, { scene, style, radius }: LayerInput)
   );
   drawCircle(canvas, ORIGIN, outerRadius, { color: colors.surface });
   drawCircle(canvas, ORIGIN, outerRadius, { color: colors.border, strokeWidth: 1 });
-  drawSegments(canvas, listTicks(radius, 3.5, 2, 10), {
-    color: colors.borderStrong,
-    strokeWidth: 0.6,
-  });
-  drawSegments(canvas, listTicks(radius, 6, 10, 30), {
-    color: colors.borderStrong,
-    strokeWidth: 0.9,
-  });
-  drawSegments(canvas, listTicks(radius, 11, 30, 90), {
-    color: colors.textTertiary,
-    strokeWidth: 0.9,
+  TICK_GROUPS.forEach(({ directions, length, token, strokeWidth }) => {
+    const endPoints = listTickEndPoints(directions, radius, radius + length);
+    drawSegments(canvas, endPoints, { color: colors[token], strokeWidth });
   });
 }
 
