@@ -1,10 +1,8 @@
 import { HERITAGE_FONT_FAMILY } from '@/theme/fonts';
+import { HERITAGE_LINE_HEIGHT_EM } from '@/theme/typography';
 
 import type { AppTextProps } from './AppText';
 import { AppText } from './AppText';
-
-/** Amiri's own line height. Phones clip its vowel marks in a shorter line; use negative margins. */
-const LINE_HEIGHT_EM = 1.76;
 
 interface HeritageTextProps extends Omit<AppTextProps, 'variant' | 'weight'> {
   fontSize: number;
@@ -12,7 +10,7 @@ interface HeritageTextProps extends Omit<AppTextProps, 'variant' | 'weight'> {
 
 /** Classical Arabic, set in Amiri and brass. */
 export function HeritageText({ fontSize, style, ...textProps }: HeritageTextProps) {
-  const lineHeight = Math.round(fontSize * LINE_HEIGHT_EM);
+  const lineHeight = Math.round(fontSize * HERITAGE_LINE_HEIGHT_EM);
   return (
     <AppText
       color="heritage"

@@ -23,6 +23,9 @@ const TYPE_STYLES = {
 
 export type TextVariant = keyof typeof TYPE_STYLES;
 
+/** Amiri's own line height. Phones clip its vowel marks in a shorter line; use negative margins. */
+export const HERITAGE_LINE_HEIGHT_EM = 1.76;
+
 /** Phones clip glyphs to the line box, and Arabic letters rise and descend further than Latin. */
 const MIN_ARABIC_LINE_HEIGHT_EM = 1.45;
 

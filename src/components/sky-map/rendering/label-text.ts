@@ -7,6 +7,7 @@ import { getMansion } from '@/domain/mansions/load-mansions';
 import type { MapLabel } from '@/domain/sky-map/map-labels';
 import { isTelescopicBody } from '@/domain/sky-map/visibility';
 import type { ColorToken } from '@/theme/colors';
+import { HERITAGE_LINE_HEIGHT_EM } from '@/theme/typography';
 
 /** The family names of the paragraph builder’s typefaces. */
 export type LabelFont = 'regular' | 'semibold' | 'heritage' | 'fallback';
@@ -61,7 +62,9 @@ function createMansionLines(label: MapLabel, index: number, context: TextContext
   const arabicLine = createTextLine(rimName, `${label.emphasis}Mansion`, context);
   if (label.emphasis === 'compact' || getScript(context.language) === 'arabic') return [arabicLine];
   const localName = context.getObjectName(label.object, context.language);
-  return [arabicLine, createTextLine(localName, captionStyle, context)];
+  // The full line height keeps Amiri's descenders off the name below.
+  const lineHeight = arabicLine.fontSize * HERITAGE_LINE_HEIGHT_EM;
+  return [{ ...arabicLine, lineHeight }, createTextLine(localName, captionStyle, context)];
 }
 
 /** Each line has one script and is centred by itself, so that no direction displaces another. */
