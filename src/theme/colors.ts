@@ -46,7 +46,7 @@ export const RED_COLORS: Colors = {
   accent: '#FF0000',
   accentFill: '#FF0000',
   onAccent: '#000000',
-  accentSubtle: '#240000',
+  accentSubtle: '#180000',
   accentBorder: '#FF0000',
   heritage: '#F00000',
   heritageBright: '#FF0000',
