@@ -71,3 +71,21 @@ test('a city chosen from the no-place state fills the screen that asked for it',
 
   await expect(page.getByText(/^119(\.0)?°/).first()).toBeVisible();
 });
+
+test('refreshing a Casablanca fix in Riyadh moves the notifications there', async ({ page }) => {
+  const getScheduleText = () =>
+    page.evaluate(() => JSON.stringify(window.standIns.notifications.getPendingRequests()));
+  await openApp(page, '/places', {
+    places: ['casablanca'],
+    placeSource: 'gps',
+    location: 'riyadh',
+    notify: ['dhuhr'],
+  });
+  await expect.poll(getScheduleText).toContain('Casablanca');
+
+  await pressButton(page, 'Options for Casablanca');
+  await pressButton(page, 'Update to my current location');
+
+  await expect.poll(getScheduleText).not.toContain('Casablanca');
+  expect(await getScheduleText()).toContain('Riyadh');
+});

@@ -23,6 +23,12 @@ export const screenStates: ScreenState[] = [
     scenario: { ...NEW_INSTALL, location: 'denied' },
     prepareState: requestLocation,
   },
+  {
+    name: 'onboarding-location-disabled',
+    path: '/onboarding/place',
+    scenario: { ...NEW_INSTALL, location: 'disabled' },
+    prepareState: requestLocation,
+  },
   { name: 'onboarding-city', path: '/onboarding/city', scenario: NEW_INSTALL },
   {
     name: 'onboarding-method',

@@ -53,6 +53,18 @@ export const screenStates: ScreenState[] = [
     prepareState: (page) => page.getByRole('searchbox').fill('trip'),
   },
   {
+    name: 'place-form-searching',
+    path: '/places/new',
+    scenario: { server: 'timeout' },
+    prepareState: submitSearch,
+  },
+  {
+    name: 'place-form-no-city',
+    path: '/places/new',
+    scenario: { server: 'empty' },
+    prepareState: submitSearch,
+  },
+  {
     name: 'place-form-error',
     path: '/places/new',
     prepareState: async (page, t) => {

@@ -122,6 +122,12 @@ describe('Hijri date', () => {
     expect(screen.getByText(expectedDate)).toBeOnTheScreen();
   });
 
+  it.each(['/crescent', '/settings/hijri-date'])('is the same day on %s', async (path) => {
+    await renderApp(path, { now: '2025-12-07T12:00+03:00' });
+
+    expect(screen.getByText(/16 Jumādā II 1447/)).toBeOnTheScreen();
+  });
+
   it('follows the Umm al-Qura table where the tabular calendar differs', async () => {
     await renderApp('/', { now: '2024-12-02T12:00+03:00' });
 
