@@ -77,7 +77,16 @@ module.exports = [
     files: PRODUCTION_FILES,
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-globals': ['error', '__DEV__', 'Intl', 'document', 'localStorage', 'window'],
+      'no-restricted-globals': [
+        'error',
+        '__DEV__',
+        'Intl',
+        'document',
+        'fetch',
+        'localStorage',
+        'window',
+        'XMLHttpRequest',
+      ],
       'no-restricted-syntax': ['error', ...PHONE_SYNTAX, ...CLOCK_SYNTAX],
     },
   },
