@@ -54,7 +54,7 @@ module.exports = defineConfig([
   },
   architectureRules,
   {
-    // Metro evaluates imports at start-up; a loader defers its JSON with require.
+    // A loader defers its JSON with require, under any bundler.
     files: ['**/load-*.ts'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

@@ -3,7 +3,10 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+const { getTransformOptions } = require('../metro.transform');
+
 const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = getTransformOptions;
 config.watchFolders = [path.dirname(__dirname)];
 
 // NativeWind resolves `input` from the working directory, which is the repository root.

@@ -1,0 +1,4 @@
+/** Evaluates each module on first use instead of at launch. Imports without a name stay eager. */
+exports.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
