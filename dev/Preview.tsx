@@ -2,7 +2,9 @@ import { use, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
 import { App } from '@/App';
-import { useDirection, useLanguage } from '@/hooks/useLanguage';
+import { getDirection } from '@/domain/language';
+import { useCurrentFormatter } from '@/hooks/useFormatter';
+import { useCurrentDirection } from '@/hooks/useLanguage';
 import type { Services } from '@/services/services';
 
 import { parseScenario, SCENARIO_PARAMETER_NAMES } from './scenario/scenario';
@@ -46,19 +48,24 @@ export async function createPreviewServices(apiUrl: string): Promise<Services> {
   return window.standIns;
 }
 
+/** Modals render outside the root element, so the document needs both attributes too. */
+function DocumentLocale() {
+  const lang = useCurrentFormatter().locale.language;
+  useLayoutEffect(() => {
+    Object.assign(document.documentElement, { dir: getDirection(lang), lang });
+  }, [lang]);
+  return null;
+}
+
 /** The app in a browser, which takes its layout direction from the `dir` attribute. */
 export function Preview({ servicesPromise }: { servicesPromise: Promise<Services> }) {
   const services = use(servicesPromise);
-  const lang = useLanguage();
-  const dir = useDirection();
-
-  // Modals render outside the root element.
-  useLayoutEffect(() => {
-    Object.assign(document.documentElement, { dir, lang });
-  }, [dir, lang]);
+  // Not the whole locale: each render of a view with `dir` renders every view inside it.
+  const dir = useCurrentDirection();
 
   return (
     <View style={{ flex: 1 }} {...{ dir }}>
+      <DocumentLocale />
       <App services={services} />
     </View>
   );

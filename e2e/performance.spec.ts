@@ -4,7 +4,12 @@ import englishStrings from '../assets/locales/en/app.json';
 import { TEST_SCENARIO } from '../dev/scenario/scenario';
 import { expect, openApp, resumeAppAt, test } from './support/app';
 import { listEvaluatedAssets } from './support/evaluated-assets';
-import { countRenders, installRenderMonitor, wasRendered } from './support/render-monitor';
+import {
+  countRenders,
+  installRenderMonitor,
+  waitForIdleRendering,
+  wasRendered,
+} from './support/render-monitor';
 import { getMapCenter, pinchMap } from './support/sky-map';
 
 const TEXT_ASSET_PATHS = [
@@ -20,6 +25,7 @@ const TEXT_ASSET_PATHS = [
 const MIN_ANIMATION_PICTURE_COUNT = 3;
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
+const clickButton = (page, name) => page.getByRole('button', { name }).click();
 const advanceMinute = (page) => page.clock.fastForward('01:00');
 const getSensorSubscriberCount = (page) =>
   page.evaluate(() => window.standIns.sensors.getSubscriberCount());
@@ -176,5 +182,56 @@ test.describe('the minute tick', () => {
 
     expect(blurredCounts).toEqual({ commitCount: 0, pictureCount: 0 });
     expect(await getSensorSubscriberCount(page)).toBe(0);
+  });
+});
+
+test.describe('tabs out of focus', () => {
+  test.beforeEach(async ({ page }) => {
+    await installRenderMonitor(page);
+    await openApp(page, '/', { places: ['riyadh', 'cairo'] });
+    for (const name of ['Sky Map', 'Qibla', 'Heritage', 'Today']) {
+      await openTab(page, name);
+      await waitForIdleRendering(page);
+    }
+  });
+
+  async function expectNoTabRendered(page, action) {
+    const { commitCount, pictureCount } = await countRenders(page, action);
+    expect(commitCount).toBeGreaterThan(0);
+    expect(pictureCount).toBe(0);
+    await expectNotRendered([
+      page.getByTestId('prayer-time-fajr'),
+      page.getByTestId('sky-map-viewport').locator('..'),
+      page.getByTestId('qibla-dial-face'),
+      page.getByTestId('mansion-list'),
+    ]);
+  }
+
+  test('do not render when red mode is turned on', async ({ page }) => {
+    await clickButton(page, 'Settings');
+
+    await expectNoTabRendered(page, () => page.getByRole('switch', { name: /red/i }).click());
+  });
+
+  test('do not render when the language changes', async ({ page }) => {
+    await clickButton(page, 'Settings');
+    await clickButton(page, 'Language');
+
+    await expectNoTabRendered(page, () => page.getByRole('radio', { name: 'Français' }).click());
+  });
+
+  test('do not render when the method changes', async ({ page }) => {
+    await clickButton(page, 'Settings');
+    await clickButton(page, 'Method');
+
+    await expectNoTabRendered(page, () =>
+      page.getByRole('radio', { name: 'Muslim World League' }).click(),
+    );
+  });
+
+  test('do not render when the active place changes', async ({ page }) => {
+    await clickButton(page, 'change place');
+
+    await expectNoTabRendered(page, () => page.getByRole('radio', { name: 'Cairo' }).click());
   });
 });

@@ -1,5 +1,6 @@
 import { ExpoRoot } from 'expo-router';
 
+import { AppearanceScope } from '@/components/AppearanceScope';
 import { AppProviders } from '@/components/AppProviders';
 import { useStartup } from '@/hooks/useStartup';
 import type { Services } from '@/services/services';
@@ -16,7 +17,9 @@ export function App({ services }: { services: Services }) {
       {status === 'ready' ? (
         <ExpoRoot context={routeContext} />
       ) : (
-        <StorageError onRetry={retryRead} onDiscard={discardData} />
+        <AppearanceScope className="flex-1">
+          <StorageError onRetry={retryRead} onDiscard={discardData} />
+        </AppearanceScope>
       )}
     </AppProviders>
   );

@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { PixelRatio, Platform, StyleSheet } from 'react-native';
 
 import { startApp } from '../../tests/start-app';
+import { AppearanceScope } from './AppearanceScope';
 import { AppText } from './AppText';
 
 /** Scales as React Native does: iOS limits both sizes, and Android only the font size. */
@@ -31,7 +32,7 @@ describe('AppText at a system text size of 200%', () => {
       { fontSize: 16, lineHeight: 22 },
     ],
   ])('scales the font size and line height together for %j', (props, expectedSize) => {
-    render(<AppText {...props}>Fajr</AppText>);
+    render(<AppText {...props}>Fajr</AppText>, { wrapper: AppearanceScope });
 
     expect(getDisplayedSize(screen.getByText('Fajr').props)).toEqual(expectedSize);
   });
@@ -39,7 +40,7 @@ describe('AppText at a system text size of 200%', () => {
 
 describe('AppText with aria-live', () => {
   it('is a native live region', () => {
-    render(<AppText aria-live="polite">Fajr</AppText>);
+    render(<AppText aria-live="polite">Fajr</AppText>, { wrapper: AppearanceScope });
 
     expect(screen.getByText('Fajr')).toHaveProp('accessibilityLiveRegion', 'polite');
   });

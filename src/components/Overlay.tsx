@@ -21,7 +21,7 @@ export function Overlay({ onClose, className, children }: OverlayProps) {
       animationType="fade"
       onRequestClose={onClose}
     >
-      <ThemeScope>
+      <ThemeScope className="flex-1">
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <View className={`flex-1 bg-scrim ${className}`} onAccessibilityEscape={onClose}>
             <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />

@@ -2,13 +2,14 @@ import { render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { startApp } from '../../tests/start-app';
+import { AppearanceScope } from './AppearanceScope';
 import { TextField } from './TextField';
 
 describe('TextField', () => {
   it('announces its error on iOS, which has no live regions', async () => {
     await startApp();
 
-    render(<TextField label="Name" error="Enter a name" />);
+    render(<TextField label="Name" error="Enter a name" />, { wrapper: AppearanceScope });
     await screen.findByText('Enter a name');
 
     const texts = AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(
@@ -20,7 +21,7 @@ describe('TextField', () => {
   it('has a translucent selection on Android, so that red text stays readable', async () => {
     await startApp({ redMode: true });
 
-    render(<TextField label="Name" />);
+    render(<TextField label="Name" />, { wrapper: AppearanceScope });
 
     expect(screen.getByLabelText('Name')).toHaveProp(
       'selectionColor',

@@ -6,8 +6,13 @@ import { View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { COLOR_TOKENS, getColorVariableName } from '@/theme/colors';
 
+interface ThemeScopeProps {
+  className?: string;
+  children: ReactNode;
+}
+
 /** Gives the colour classes of its descendants the current theme's values. */
-export function ThemeScope({ children }: { children: ReactNode }) {
+export function ThemeScope({ className, children }: ThemeScopeProps) {
   const { colors } = useTheme();
   const variables = useMemo(
     () =>
@@ -20,7 +25,7 @@ export function ThemeScope({ children }: { children: ReactNode }) {
   );
 
   return (
-    <View className="flex-1" style={variables}>
+    <View className={className} style={variables}>
       {children}
     </View>
   );

@@ -1,5 +1,4 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import { useSharedValue, withSpring } from 'react-native-reanimated';
 import { shallow } from 'zustand/shallow';
@@ -8,11 +7,12 @@ import type { Observer } from '@/domain/astronomy/observer';
 import type { CompassReading } from '@/domain/compass/compass-reading';
 import { updateCompassReading } from '@/domain/compass/compass-reading';
 import { calculateMagneticDeclinationDeg } from '@/domain/compass/declination';
+import { useActiveEffect } from '@/stores/screen-activity';
 
 import { useServices } from './useServices';
 
 export interface CompassState {
-  /** `waiting` until the first heading and while the sensors are off. */
+  /** `waiting` while disabled, and from each start of the sensors until their first heading. */
   status: 'waiting' | 'active' | 'unavailable';
   isAccuracyLow: boolean;
   /** No declination is known, so the heading is from magnetic north. */
@@ -42,7 +42,7 @@ const WAITING_STATE: CompassState = {
 
 /**
  * Returns the direction that the user faces. The sensors run while `isEnabled` and the screen is
- * focused. A new `observer` object restarts them, so memoise it.
+ * active. A new `observer` object restarts them, so memoise it.
  */
 export function useHeading(observer: Observer | null, isEnabled: boolean): Heading {
   const { clock, sensors } = useServices();
@@ -50,8 +50,9 @@ export function useHeading(observer: Observer | null, isEnabled: boolean): Headi
   const listenersRef = useRef(new Set<HeadingListener>());
   const [state, setState] = useState(WAITING_STATE);
 
-  useFocusEffect(
+  useActiveEffect(
     useCallback(() => {
+      setState(WAITING_STATE);
       if (!isEnabled) return;
 
       const declinationDeg =
@@ -94,7 +95,6 @@ export function useHeading(observer: Observer | null, isEnabled: boolean): Headi
       return () => {
         clearTimeout(timeout);
         unsubscribe();
-        publishState(WAITING_STATE);
       };
     }, [clock, headingDeg, isEnabled, observer, sensors]),
   );
@@ -105,5 +105,8 @@ export function useHeading(observer: Observer | null, isEnabled: boolean): Headi
     return () => void listeners.delete(listener);
   }, []);
 
-  return { ...state, headingDeg, subscribeToHeading };
+  return useMemo(
+    () => ({ ...state, headingDeg, subscribeToHeading }),
+    [state, headingDeg, subscribeToHeading],
+  );
 }

@@ -1,7 +1,7 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 import { MS_PER_MINUTE } from '@/domain/time/units';
+import { useActiveEffect } from '@/stores/screen-activity';
 
 import { useServices } from './useServices';
 
@@ -10,14 +10,14 @@ function floorToMinute(instantMs: number): number {
 }
 
 /**
- * Returns the start of the current minute. It ticks only while the screen is focused, and catches
- * up on focus and on return to the foreground, because phones suspend timers in the background.
+ * Returns the start of the current minute. It ticks only while the screen is active, and catches
+ * up on activation and on return to the foreground, because phones suspend timers in the background.
  */
 export function useNow(): number {
   const { appState, clock } = useServices();
   const [nowMs, setNowMs] = useState(() => floorToMinute(clock.getNowMs()));
 
-  useFocusEffect(
+  useActiveEffect(
     useCallback(() => {
       let timer: ReturnType<typeof setTimeout> | undefined;
 

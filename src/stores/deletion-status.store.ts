@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { createStoreHook } from './create-store-hook';
 
 interface DeletionStatusStore {
   /** Whether the last "Delete all my data" may have left a stored key or a notification. */
@@ -6,7 +6,7 @@ interface DeletionStatusStore {
   setDeletionFailed: (hasDeletionFailed: boolean) => void;
 }
 
-export const useDeletionStatusStore = create<DeletionStatusStore>()((set) => ({
+export const useDeletionStatusStore = createStoreHook<DeletionStatusStore>((set) => ({
   hasDeletionFailed: false,
   setDeletionFailed: (hasDeletionFailed) => set({ hasDeletionFailed }),
 }));

@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { createStoreHook } from './create-store-hook';
 
 type RefreshStatus = 'idle' | 'pending' | 'failed';
 
@@ -7,7 +7,7 @@ interface FeedRefreshStore {
   setRefreshStatus: (refreshStatus: RefreshStatus) => void;
 }
 
-export const useFeedRefreshStore = create<FeedRefreshStore>()((set) => ({
+export const useFeedRefreshStore = createStoreHook<FeedRefreshStore>((set) => ({
   refreshStatus: 'idle',
   setRefreshStatus: (refreshStatus) => set({ refreshStatus }),
 }));

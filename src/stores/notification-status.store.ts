@@ -1,7 +1,7 @@
-import { create } from 'zustand';
-
 import type { NotificationPermission } from '@/domain/notifications/notification-permission';
 import type { PrayerName } from '@/domain/prayer/prayer-settings';
+
+import { createStoreHook } from './create-store-hook';
 
 interface NotificationStatusStore {
   /** Null until it has been read from the system. */
@@ -14,7 +14,7 @@ interface NotificationStatusStore {
   setSchedulingFailed: (hasSchedulingFailed: boolean) => void;
 }
 
-export const useNotificationStatusStore = create<NotificationStatusStore>()((set) => ({
+export const useNotificationStatusStore = createStoreHook<NotificationStatusStore>((set) => ({
   permission: null,
   blockedPrayer: null,
   hasSchedulingFailed: false,

@@ -1,8 +1,8 @@
-import { create } from 'zustand';
-
 import type { Observer } from '@/domain/astronomy/observer';
 import type { ShowOnMapDecision, TimeShiftDecision } from '@/domain/catalog/show-on-map';
 import type { SkyObject } from '@/domain/catalog/sky-object';
+
+import { createStoreHook } from './create-store-hook';
 
 export interface MapSelection {
   object: SkyObject;
@@ -29,7 +29,7 @@ interface SkyMapMutators {
 const INITIAL_STATE: SkyMapState = { fixedInstantMs: null, selection: null };
 
 /** Not persisted: every launch opens on the live sky. */
-export const useSkyMapStore = create<SkyMapState & SkyMapMutators>()((set) => ({
+export const useSkyMapStore = createStoreHook<SkyMapState & SkyMapMutators>((set) => ({
   ...INITIAL_STATE,
   setFixedInstant: (fixedInstantMs) => set({ fixedInstantMs }),
   selectObject: (selection) => {

@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { createStoreHook } from './create-store-hook';
 
 interface StorageStatusStore {
   /** Keys whose latest write failed; their changes exist only in memory. */
@@ -9,7 +9,7 @@ interface StorageStatusStore {
   startDataGeneration: () => void;
 }
 
-export const useStorageStatusStore = create<StorageStatusStore>()((set) => ({
+export const useStorageStatusStore = createStoreHook<StorageStatusStore>((set) => ({
   unsavedKeys: [],
   dataGeneration: 0,
   recordWriteResult: (key, isSaved) =>

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { reportError } from '@/actions/diagnostics';
+import { AppearanceScope } from '@/components/AppearanceScope';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
@@ -17,14 +18,16 @@ export function RenderError({ error, retry }: ErrorBoundaryProps) {
   }, [services, error]);
 
   return (
-    <Screen>
-      <EmptyState
-        illustration="weather-cloudy-alert"
-        title={t('errors.crash.title')}
-        message={t('errors.crash.message')}
-      >
-        <Button icon="refresh" label={t('common.retry')} onPress={() => void retry()} />
-      </EmptyState>
-    </Screen>
+    <AppearanceScope className="flex-1">
+      <Screen>
+        <EmptyState
+          illustration="weather-cloudy-alert"
+          title={t('errors.crash.title')}
+          message={t('errors.crash.message')}
+        >
+          <Button icon="refresh" label={t('common.retry')} onPress={() => void retry()} />
+        </EmptyState>
+      </Screen>
+    </AppearanceScope>
   );
 }

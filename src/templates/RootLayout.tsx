@@ -3,18 +3,18 @@ import { useMemo } from 'react';
 
 import { DeletionFailedNotice } from '@/components/settings/DeletionFailedNotice';
 import { UnsavedDataNotice } from '@/components/UnsavedDataNotice';
-import { useDirection } from '@/hooks/useLanguage';
+import { useCurrentDirection } from '@/hooks/useLanguage';
 import { useNotificationSync } from '@/hooks/useNotificationSync';
 import { useServerSync } from '@/hooks/useServerSync';
 import { useSystemLocaleSync } from '@/hooks/useSystemLocaleSync';
-import { useTheme } from '@/hooks/useTheme';
+import { useCurrentTheme } from '@/hooks/useTheme';
 import { usePreferencesStore } from '@/stores/preferences.store';
 
 import { StackLayout } from './StackLayout';
 
 export function RootLayout() {
-  const { colors } = useTheme();
-  const direction = useDirection();
+  const { colors } = useCurrentTheme();
+  const direction = useCurrentDirection();
   const isOnboarded = usePreferencesStore((preferences) => preferences.onboarded);
   const navigationTheme = useMemo(
     () => ({ ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.surface } }),

@@ -1,14 +1,24 @@
 import { Tabs } from 'expo-router/js-tabs';
 
+import { AppearanceScope } from '@/components/AppearanceScope';
+import { ScreenScope } from '@/components/ScreenScope';
 import { TabBar, TABS } from '@/components/TabBar';
 
 /**
- * `freezeOnBlur` stays off: fast switching can leave the wrong tab on screen
- * (software-mansion/react-native-screens#4518). Each tab stops its own timers and sensors on blur.
+ * `ScreenScope` stands in for `freezeOnBlur`, with which fast switching can leave the wrong tab on
+ * screen (software-mansion/react-native-screens#4518).
  */
 export function TabsLayout() {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenScope>{children}</ScreenScope>}
+      tabBar={(props) => (
+        <AppearanceScope>
+          <TabBar {...props} />
+        </AppearanceScope>
+      )}
+    >
       {TABS.map(({ routeName }) => (
         <Tabs.Screen key={routeName} name={routeName} />
       ))}

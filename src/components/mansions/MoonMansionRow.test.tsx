@@ -2,6 +2,7 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 
 import { applyLocale } from '@/i18n/i18n';
 
+import { AppearanceScope } from '../AppearanceScope';
 import { MoonMansionRow } from './MoonMansionRow';
 
 // Today shows this row at launch, so every test here fails if the row loads the stars.
@@ -17,10 +18,13 @@ const NOW_MS = Date.parse('2027-01-18T12:00Z');
 
 async function renderRow(timeZone) {
   applyLocale({ language: 'en', numberingSystem: 'latin', uses24HourClock: true });
-  renderRouter({
-    index: () => <MoonMansionRow nowMs={NOW_MS} timeZone={timeZone} />,
-    'mansions/[index]': () => null,
-  });
+  renderRouter(
+    {
+      index: () => <MoonMansionRow nowMs={NOW_MS} timeZone={timeZone} />,
+      'mansions/[index]': () => null,
+    },
+    { wrapper: AppearanceScope },
+  );
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
 

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent } from 'react-native';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -40,6 +41,11 @@ export function TimeRuler({ time, unit, valueText }: TimeRulerProps) {
     [forwardSign, shiftTime, unit],
   );
 
+  function measureWidth({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A hidden screen reports 0, and returns with the width that it had.
+    if (layout.width > 0) setWidth(layout.width);
+  }
+
   return (
     <GestureDetector gesture={dragGesture}>
       <View
@@ -52,7 +58,7 @@ export function TimeRuler({ time, unit, valueText }: TimeRulerProps) {
         onAccessibilityAction={({ nativeEvent }) =>
           shiftTime(unit, nativeEvent.actionName === 'increment' ? 1 : -1)
         }
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onLayout={measureWidth}
         className="h-11 flex-1 overflow-hidden"
       >
         <RulerScale instantMs={instantMs} timeZone={timeZone} unit={unit} width={width} />

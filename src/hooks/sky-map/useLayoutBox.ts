@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import type { Box } from '@/domain/sky-map/plane';
 
@@ -9,7 +10,10 @@ export function useLayoutBox(): [Box | null, (event: LayoutChangeEvent) => void]
 
   function measureBox({ nativeEvent }: LayoutChangeEvent) {
     const { x, y, width, height } = nativeEvent.layout;
-    setBox(height > 0 ? { left: x, top: y, right: x + width, bottom: y + height } : null);
+    // A hidden screen reports 0 for each value, and returns with the layout that it had.
+    if (y === 0 && height === 0) return;
+    const nextBox = height > 0 ? { left: x, top: y, right: x + width, bottom: y + height } : null;
+    if (!shallow(nextBox, box)) setBox(nextBox);
   }
 
   return [box, measureBox];

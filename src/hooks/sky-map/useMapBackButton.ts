@@ -1,14 +1,14 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
+import { useActiveEffect } from '@/stores/screen-activity';
 import { selectChosenInstantMs, useSkyMapStore } from '@/stores/sky-map.store';
 
 import type { MapCamera } from './useMapCamera';
 
 /** Android's back button first undoes Show on map or a zoom, and only then leaves the tab. */
 export function useMapBackButton({ isAdjusted, showWholeSky }: MapCamera): void {
-  useFocusEffect(
+  useActiveEffect(
     useCallback(() => {
       if (Platform.OS !== 'android') return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -1,9 +1,10 @@
 import type { z } from 'zod';
-import type { StoreApi, UseBoundStore } from 'zustand';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 import type { PersistStorage } from 'zustand/middleware';
 import { persist } from 'zustand/middleware';
 
+import type { StoreHook } from '../create-store-hook';
+import { bindStore } from '../create-store-hook';
 import type { KeyValueStorage } from './key-value-storage';
 import { createValidatingStorage, STORAGE_VERSION } from './validating-storage';
 
@@ -37,16 +38,15 @@ export function createPersistedStore<State extends object, Mutators>({
   schema,
   initialState,
   createMutators,
-}: PersistedStoreOptions<State, Mutators>): UseBoundStore<StoreApi<State & Mutators>> &
-  Persistence {
-  const useStore = create<State & Mutators>()(
+}: PersistedStoreOptions<State, Mutators>): StoreHook<State & Mutators> & Persistence {
+  const store = createStore<State & Mutators>()(
     persist((set) => ({ ...initialState, ...createMutators(set as SetState<State>) }), {
       name: storageKey,
       version: STORAGE_VERSION,
       skipHydration: true,
       storage: DETACHED_STORAGE,
-      merge: (storedState, store) => ({
-        ...store,
+      merge: (storedState, currentState) => ({
+        ...currentState,
         ...initialState,
         ...(storedState as State | undefined),
       }),
@@ -56,12 +56,12 @@ export function createPersistedStore<State extends object, Mutators>({
   const persistence: Persistence = {
     storageKey,
     hydrateState: async (storage) => {
-      useStore.persist.setOptions({ storage: createValidatingStorage(storage, schema) });
-      await useStore.persist.rehydrate();
-      return useStore.persist.hasHydrated();
+      store.persist.setOptions({ storage: createValidatingStorage(storage, schema) });
+      await store.persist.rehydrate();
+      return store.persist.hasHydrated();
     },
-    saveState: () => useStore.setState({}),
-    resetState: () => useStore.setState(useStore.getInitialState()),
+    saveState: () => store.setState({}),
+    resetState: () => store.setState(store.getInitialState()),
   };
-  return Object.assign(useStore, persistence);
+  return Object.assign(bindStore(store), persistence);
 }

@@ -1,0 +1,119 @@
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { displayLanguage } from '@/actions/language';
+import { usePlacesStore } from '@/stores/places.store';
+import { usePreferencesStore } from '@/stores/preferences.store';
+import { NORMAL_THEME, RED_THEME } from '@/theme/theme';
+
+import { renderApp } from '../../tests/render-app';
+
+const INCLUDE_HIDDEN = { includeHiddenElements: true };
+
+const queryText = (text) => screen.queryByText(text, INCLUDE_HIDDEN);
+
+function navigate(href) {
+  return act(async () => {
+    router.navigate(href);
+    await jest.advanceTimersByTimeAsync(0);
+  });
+}
+
+function activateCairo() {
+  const { places, activatePlace } = usePlacesStore.getState();
+  act(() => activatePlace(places.find(({ name }) => name === 'Cairo').id));
+}
+
+/** Sends an event of the native stack's view that holds the tabs. */
+function emitTabsEvent(eventName) {
+  fireEvent(screen.UNSAFE_getByProps({ testID: 'tab-bar', role: 'tablist' }), eventName);
+}
+
+describe('a tab out of focus', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await renderApp('/', { places: ['riyadh', 'cairo'] });
+    await navigate('/heritage');
+  });
+
+  it('keeps its place', () => {
+    activateCairo();
+
+    expect(queryText('Riyadh')).not.toBeNull();
+  });
+
+  it('shows the new place when it returns', async () => {
+    activateCairo();
+
+    await navigate('/');
+
+    expect(screen.getByText('Cairo')).toBeOnTheScreen();
+  });
+
+  it('keeps its theme', () => {
+    act(() => usePreferencesStore.getState().setRedMode(true));
+
+    expect(queryText('Riyadh')).toHaveStyle({ color: NORMAL_THEME.colors.textPrimary });
+  });
+
+  it('takes the new theme when it returns', async () => {
+    act(() => usePreferencesStore.getState().setRedMode(true));
+
+    await navigate('/');
+
+    expect(screen.getByText('Riyadh')).toHaveStyle({ color: RED_THEME.colors.textPrimary });
+  });
+
+  it('keeps its language', () => {
+    act(() => displayLanguage(services, 'tr'));
+
+    expect(queryText('İmsak')).toBeNull();
+  });
+
+  it('takes the new language when it returns', async () => {
+    act(() => displayLanguage(services, 'tr'));
+
+    await navigate('/');
+
+    expect(screen.getAllByText('İmsak')).not.toHaveLength(0);
+  });
+});
+
+/** The Qibla is at 244° in Riyadh and at 136° in Cairo. */
+describe('a back swipe', () => {
+  async function renderCoveredQibla() {
+    const services = await renderApp('/', { places: ['riyadh', 'cairo'] });
+    await navigate('/qibla');
+    await navigate('/favorites');
+    return services;
+  }
+
+  it('updates the tab that it uncovers, before that tab is focused', async () => {
+    await renderCoveredQibla();
+    activateCairo();
+
+    emitTabsEvent('willAppear');
+
+    expect(queryText(/^136\.\d°$/)).not.toBeNull();
+  });
+
+  it('does not update the other tabs', async () => {
+    await renderCoveredQibla();
+    activateCairo();
+
+    emitTabsEvent('willAppear');
+
+    expect(screen.getByLabelText('Riyadh, change place', INCLUDE_HIDDEN)).toBeTruthy();
+  });
+
+  it('stops the sensors again when it is cancelled', async () => {
+    const { sensors } = await renderCoveredQibla();
+    emitTabsEvent('willAppear');
+    expect(sensors.getSubscriberCount()).toBe(1);
+
+    emitTabsEvent('willDisappear');
+
+    expect(sensors.getSubscriberCount()).toBe(0);
+  });
+});
