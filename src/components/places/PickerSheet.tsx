@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { OptionRow } from '@/components/OptionRow';
 import { SearchField } from '@/components/SearchField';
+import { SearchResultList } from '@/components/SearchResultList';
 import { Sheet } from '@/components/Sheet';
 
 export interface PickerOption<Value> {
@@ -54,13 +54,10 @@ export function PickerSheet<Entry, Value>({
         onChangeText={setQuery}
         className="mx-5 mb-3"
       />
-      <FlatList
-        // A new key scrolls each query's results to the top.
-        key={query}
+      <SearchResultList
+        searchKey={query}
         data={listEntries(query.trim())}
         renderItem={({ item }) => renderOption(describeEntry(item))}
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
         ListEmptyComponent={
           <AppText color="textSecondary" align="center" className="p-7">
             {t('places.form.noMatch')}

@@ -1,13 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 
 import type { SkyObject } from '@/domain/catalog/sky-object';
-import { formatSkyObjectId } from '@/domain/catalog/sky-object';
 import { useSkySearch } from '@/hooks/sky-map/useSkySearch';
 
 import { AppText } from '../AppText';
 import { EmptyState } from '../EmptyState';
+import { SearchResultList } from '../SearchResultList';
 import { SkyObjectRow } from '../SkyObjectRow';
 import { PositionText } from './PositionText';
 
@@ -32,16 +31,10 @@ export const SearchResults = memo(function SearchResults({ query, onSelect }: Se
   }
 
   return (
-    <FlatList
-      // A new list starts at the top and renders one screen of rows, not its whole window.
-      key={query}
+    <SearchResultList
+      searchKey={query}
       testID="sky-search-results"
       data={objects}
-      keyExtractor={formatSkyObjectId}
-      windowSize={5}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
       ListHeaderComponent={
         query === '' ? (
           <AppText

@@ -1,14 +1,12 @@
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import type { StarFilter } from '@/hooks/useStarNames';
-import { useStarNames } from '@/hooks/useStarNames';
 
 import { FilterChip } from '../FilterChip';
 import { SearchField } from '../SearchField';
-import { StarNamesEmptyState } from './StarNamesEmptyState';
-import { StarRow } from './StarRow';
+import { StarResults } from './StarResults';
 
 const FILTERS = [
   { value: 'all', labelKey: 'starNames.all' },
@@ -16,15 +14,11 @@ const FILTERS = [
   { value: 'favorites', labelKey: 'favorites.title' },
 ] as const;
 
-/** In screen heights. The default of 21 would mount most of the 251 rows. */
-const RENDER_WINDOW_SIZE = 7;
-
 export function StarNames() {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<StarFilter>('all');
   const deferredQuery = useDeferredValue(query);
-  const { stars, favoriteHips, emptyReason } = useStarNames(deferredQuery, filter);
 
   return (
     <>
@@ -52,28 +46,12 @@ export function StarNames() {
           />
         ))}
       </ScrollView>
-      {emptyReason ? (
-        <StarNamesEmptyState
-          reason={emptyReason}
-          onClearQuery={() => setQuery('')}
-          onClearFilter={() => setFilter('all')}
-        />
-      ) : (
-        <FlatList
-          // A new list starts at the top and renders one screen of rows, not its whole window.
-          key={`${filter} ${deferredQuery}`}
-          testID="star-list"
-          data={stars}
-          keyExtractor={({ hip }) => String(hip)}
-          renderItem={({ item: star }) => (
-            <StarRow star={star} isFavorite={favoriteHips.has(star.hip)} />
-          )}
-          windowSize={RENDER_WINDOW_SIZE}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          showsVerticalScrollIndicator={false}
-        />
-      )}
+      <StarResults
+        query={deferredQuery}
+        filter={filter}
+        onChangeQuery={setQuery}
+        onChangeFilter={setFilter}
+      />
     </>
   );
 }
