@@ -35,7 +35,7 @@ async function measureRun(page) {
   const dateButton = page.getByRole('button', { name: /1448/ });
   await measureTap('Crescent', dateButton, '[aria-label="Previous evening"]');
   await goBack();
-  await measureTap('Sky Map', getTab('Sky Map'), 'canvas');
+  await measureTap('Sky Map', getTab('Sky Map'), '[role=slider]');
   durationsMs['Time slider step'] = [computeMedian(await measureSliderSteps(page))];
   await measureTap('Qibla', getTab('Qibla'), '[data-testid=qibla-dial-face]');
   await measureTap('Heritage', getTab('Heritage'), '[data-testid=mansion-list]');

@@ -1,5 +1,6 @@
 import type { Tabs } from 'expo-router/js-tabs';
 import type { ComponentProps } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -36,9 +37,42 @@ export const TABS = [
 /** Four labels share the screen's width, so they scale less than other text. */
 const MAX_LABEL_SCALE = 1.15;
 
-export function TabBar({ state, navigation, insets }: TabBarProps) {
+interface TabButtonProps {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+  navigation: TabBarProps['navigation'];
+}
+
+/** Memoised, because the navigator renders the bar twice for each tab that opens. */
+const TabButton = memo(function TabButton({ tab, isSelected, navigation }: TabButtonProps) {
   const { t } = useTranslation();
   const { isRedMode } = useTheme();
+  const color = isSelected ? 'accent' : 'textTertiary';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(tab.routeName)}
+      className="h-[52px] flex-1 items-center justify-center"
+    >
+      {isSelected && isRedMode && <View className="absolute -top-px h-0.5 w-11 bg-accent" />}
+      <Icon name={isSelected ? tab.selectedIcon : tab.icon} size={24} color={color} />
+      <AppText
+        variant="caption"
+        weight={isSelected ? 'semibold' : 'regular'}
+        color={color}
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      >
+        {t(tab.labelKey)}
+      </AppText>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: TabBarProps) {
   const selectedRouteName = state.routes[state.index]?.name;
 
   return (
@@ -48,32 +82,14 @@ export function TabBar({ state, navigation, insets }: TabBarProps) {
       className="flex-row border-t border-border bg-canvas px-2"
       style={{ paddingBottom: insets.bottom }}
     >
-      {TABS.map(({ routeName, labelKey, icon, selectedIcon }) => {
-        const isSelected = routeName === selectedRouteName;
-        const color = isSelected ? 'accent' : 'textTertiary';
-        return (
-          <Touchable
-            key={routeName}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName)}
-            className="h-[52px] flex-1 items-center justify-center"
-          >
-            {isSelected && isRedMode && <View className="absolute -top-px h-0.5 w-11 bg-accent" />}
-            <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
-            <AppText
-              variant="caption"
-              weight={isSelected ? 'semibold' : 'regular'}
-              color={color}
-              align="center"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
-            >
-              {t(labelKey)}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <TabButton
+          key={tab.routeName}
+          tab={tab}
+          isSelected={tab.routeName === selectedRouteName}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -34,10 +34,14 @@ export function SkyMap() {
   const compass = useMapCompass();
   const camera = useMapCamera(viewport, compass.heading);
   useMapBackButton(camera);
+  // The controls are painted first, because the first sky loads Skia, the stars and the Milky Way.
+  const isFirstRender = useDeferredValue(false, true);
 
   return (
     <View className="flex-1 bg-canvas" style={{ paddingTop: insets.top }}>
-      <SkyCanvas camera={camera} viewport={viewport} controlsBox={controlsBox} />
+      {!isFirstRender && (
+        <SkyCanvas camera={camera} viewport={viewport} controlsBox={controlsBox} />
+      )}
       <HeaderScrim />
 
       {selection ? (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Circle, Defs, LinearGradient, RadialGradient, Stop } from 'react-native-svg';
 
 import { useSvgId } from '@/hooks/useSvgId';
@@ -15,7 +16,13 @@ const HALO_STOPS = [
 ];
 
 /** The background layer, which does not rotate. Its rim is highlighted when `isAligned`. */
-export function DialBezel({ size, isAligned }: { size: number; isAligned: boolean }) {
+export const DialBezel = memo(function DialBezel({
+  size,
+  isAligned,
+}: {
+  size: number;
+  isAligned: boolean;
+}) {
   const { colors, adaptColor } = useTheme();
   const bezelId = useSvgId();
   const haloId = useSvgId();
@@ -43,4 +50,4 @@ export function DialBezel({ size, isAligned }: { size: number; isAligned: boolea
       <Circle r={DIAL_RADII.face} fill={colors.canvas} stroke={colors.border} />
     </DialLayer>
   );
-}
+});

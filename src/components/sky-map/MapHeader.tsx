@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActivePlace } from '@/hooks/useActivePlace';
@@ -8,7 +9,7 @@ import { Icon } from '../Icon';
 import { TabHeader } from '../TabHeader';
 import { Touchable } from '../Touchable';
 
-export function MapHeader() {
+export const MapHeader = memo(function MapHeader() {
   const { t } = useTranslation();
   const router = useRouter();
   const place = useActivePlace();
@@ -29,4 +30,4 @@ export function MapHeader() {
       )}
     </TabHeader>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +9,7 @@ import { StatusChip } from '../StatusChip';
 import { MapButtons } from './MapButtons';
 
 /** The status chips and the map's buttons, above the time panel. */
-export function MapToolbar({ compass }: { compass: MapCompass }) {
+export const MapToolbar = memo(function MapToolbar({ compass }: { compass: MapCompass }) {
   const { t } = useTranslation();
   const isLive = useSkyMapStore((store) => store.fixedInstantMs === null);
   const { status, isApproximate } = compass.heading;
@@ -29,4 +30,4 @@ export function MapToolbar({ compass }: { compass: MapCompass }) {
       <MapButtons compass={compass} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +14,11 @@ import { NowButton } from './NowButton';
 import { TimeControls } from './TimeControls';
 
 /** A collapsible panel starts with its controls hidden, to leave a short screen to the map. */
-export function TimePanel({ isCollapsible = false }: { isCollapsible?: boolean }) {
+export const TimePanel = memo(function TimePanel({
+  isCollapsible = false,
+}: {
+  isCollapsible?: boolean;
+}) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatter();
   const time = useMapTime();
@@ -62,4 +66,4 @@ export function TimePanel({ isCollapsible = false }: { isCollapsible?: boolean }
       {isSheetOpen && <DateTimeSheet time={time} onClose={() => setIsSheetOpen(false)} />}
     </View>
   );
-}
+});

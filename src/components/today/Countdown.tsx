@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -27,7 +28,7 @@ interface CountdownProps {
   layout: keyof typeof LAYOUTS;
 }
 
-export function Countdown({ nextPrayer, nowMs, layout }: CountdownProps) {
+export const Countdown = memo(function Countdown({ nextPrayer, nowMs, layout }: CountdownProps) {
   const { t } = useTranslation();
   const { formatDuration, locale } = useFormatter();
   const { className, numberVariant, unitVariant } = LAYOUTS[layout];
@@ -68,4 +69,4 @@ export function Countdown({ nextPrayer, nowMs, layout }: CountdownProps) {
       </View>
     </View>
   );
-}
+});

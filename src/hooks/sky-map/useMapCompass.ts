@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { Heading } from '../useHeading';
 import { useHeading } from '../useHeading';
@@ -17,5 +17,5 @@ export function useMapCompass(): MapCompass {
   const [mode, setMode] = useState<MapCompass['mode']>('off');
   const heading = useHeading(place && observer, mode === 'on');
   if (mode === 'on' && heading.status === 'unavailable') setMode('unavailable');
-  return { mode, heading, setMode };
+  return useMemo(() => ({ mode, heading, setMode }), [mode, heading]);
 }
