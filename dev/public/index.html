@@ -10,8 +10,8 @@
       body { overflow: hidden; background: #000; }
       #root { display: flex; }
       /* A phone swaps left and right alignment in a right-to-left layout. */
-      [dir='rtl'] .text-left { text-align: right; }
-      [dir='rtl'] .text-right { text-align: left; }
+      [dir='rtl'] :not(input)[style*='text-align: left'] { text-align: right !important; }
+      [dir='rtl'] :not(input)[style*='text-align: right'] { text-align: left !important; }
       /* A phone draws no focus ring after a touch, and its scroll bars take no space. */
       input:focus, [aria-modal] :focus { outline: none; }
       * { scrollbar-width: none; }

@@ -11,13 +11,13 @@ import type { TextVariant } from '@/theme/typography';
 import { getMaxFontScale, getTypeStyle } from '@/theme/typography';
 
 /** React Native swaps left and right in a right-to-left layout. */
-const ALIGN_CLASSES = { start: 'text-left', center: 'text-center', end: 'text-right' };
+const TEXT_ALIGNS = { start: 'left', center: 'center', end: 'right' } as const;
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorToken;
-  align?: keyof typeof ALIGN_CLASSES;
+  align?: keyof typeof TEXT_ALIGNS;
   'aria-live'?: 'polite';
 }
 
@@ -26,7 +26,7 @@ export function AppText({
   weight,
   color = 'textPrimary',
   align = 'start',
-  className = '',
+  className,
   style,
   allowFontScaling = true,
   maxFontSizeMultiplier,
@@ -44,6 +44,7 @@ export function AppText({
     fontFamily,
     fontSize,
     lineHeight,
+    textAlign: TEXT_ALIGNS[align],
     ...StyleSheet.flatten(style),
   };
   const maxScale = maxFontSizeMultiplier ?? getMaxFontScale(textStyle.fontSize);
@@ -57,7 +58,9 @@ export function AppText({
 
   return (
     <Text
-      className={`${ALIGN_CLASSES[align]} ${className}`}
+      // Most text has no class, and on a phone NativeWind's wrapper is costly even then.
+      cssInterop={className !== undefined}
+      className={className}
       style={[textStyle, clampedStyle]}
       allowFontScaling={allowFontScaling && !isScaleClamped}
       maxFontSizeMultiplier={maxScale}
