@@ -18,9 +18,6 @@ import { WheelCaptions } from './WheelCaptions';
 /** The wheel fills most of the first screen. */
 const INITIAL_ROW_COUNT = 2;
 
-/** In list heights. The default of 21 would mount all 28 rows while the wheel is still turning. */
-const RENDER_WINDOW_SIZE = 5;
-
 export function LunarMansions() {
   const nowMs = useNow();
   const visit = useMoonVisit(nowMs);
@@ -33,7 +30,6 @@ export function LunarMansions() {
       data={loadMansions()}
       keyExtractor={({ index }) => String(index)}
       initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={RENDER_WINDOW_SIZE}
       showsVerticalScrollIndicator={false}
       contentContainerClassName="py-3"
       ListHeaderComponent={
