@@ -46,14 +46,19 @@ async function emulateSafeArea(page: Page) {
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
-/** Launches the app at `path`, in the test scenario with `overrides`. */
-export async function openApp(page: Page, path: string, overrides: ScenarioInput = {}) {
+/** Loads the page at `path`, in the test scenario with `overrides`. */
+export async function loadPage(page: Page, path: string, overrides: ScenarioInput = {}) {
   const parameters = Object.entries({ ...TEST_SCENARIO, ...overrides })
     .filter(([, value]) => value !== undefined)
     .map(([name, value]) => [name, String(value)]);
 
   await emulateSafeArea(page);
   await page.goto(`${path}${path.includes('?') ? '&' : '?'}${new URLSearchParams(parameters)}`);
+}
+
+/** Launches the app at `path`, and waits for its first screen. */
+export async function openApp(page: Page, path: string, overrides: ScenarioInput = {}) {
+  await loadPage(page, path, overrides);
   await waitForApp(page);
 }
 

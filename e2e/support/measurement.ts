@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect } from '@playwright/test';
 
-import { openApp } from './app';
+import { loadPage } from './app';
 import { installRenderMonitor, waitForIdleRendering } from './render-monitor';
 
 /** Slightly more than ten minutes on the hour scale, so that every move changes the time. */
@@ -42,7 +42,8 @@ function installTimingHooks() {
 export async function measureLaunch(page: Page): Promise<Record<string, number[]>> {
   await installRenderMonitor(page);
   await page.addInitScript(installTimingHooks);
-  await openApp(page, '/');
+  await loadPage(page, '/');
+  await page.evaluate(() => window.todayPaintPromise);
   await waitForIdleRendering(page);
   return page.evaluate(async () => ({
     'Launch: bundle loaded and parsed': [window.__BUNDLE_START_TIME__ - performance.timeOrigin],
