@@ -24,9 +24,9 @@ function activateCairo() {
   act(() => activatePlace(places.find(({ name }) => name === 'Cairo').id));
 }
 
-/** Sends an event of the native stack's view that holds the tabs. */
-function emitTabsEvent(eventName) {
-  fireEvent(screen.UNSAFE_getByProps({ testID: 'tab-bar', role: 'tablist' }), eventName);
+/** Sends the event of the native stack's view that holds the tabs. */
+function startBackSwipe() {
+  fireEvent(screen.UNSAFE_getByProps({ testID: 'tab-bar', role: 'tablist' }), 'willAppear');
 }
 
 describe('a tab out of focus', () => {
@@ -65,6 +65,22 @@ describe('a tab out of focus', () => {
     expect(screen.getByText('Riyadh')).toHaveStyle({ color: RED_THEME.colors.textPrimary });
   });
 
+  it('is masked when red mode is turned on, unlike the focused tab', () => {
+    act(() => usePreferencesStore.getState().setRedMode(true));
+
+    expect(screen.getAllByTestId('red-mode-mask', INCLUDE_HIDDEN)).toHaveLength(1);
+    expect(screen.queryByTestId('red-mode-mask')).toBeNull();
+  });
+
+  it('is unmasked after it has returned in red', async () => {
+    act(() => usePreferencesStore.getState().setRedMode(true));
+
+    await navigate('/');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(screen.queryByTestId('red-mode-mask', INCLUDE_HIDDEN)).toBeNull();
+  });
+
   it('keeps its language', () => {
     act(() => displayLanguage(services, 'tr'));
 
@@ -93,7 +109,7 @@ describe('a back swipe', () => {
     await renderCoveredQibla();
     activateCairo();
 
-    emitTabsEvent('willAppear');
+    startBackSwipe();
 
     expect(queryText(/^136\.\d°$/)).not.toBeNull();
   });
@@ -102,17 +118,16 @@ describe('a back swipe', () => {
     await renderCoveredQibla();
     activateCairo();
 
-    emitTabsEvent('willAppear');
+    startBackSwipe();
 
     expect(screen.getByLabelText('Riyadh, change place', INCLUDE_HIDDEN)).toBeTruthy();
   });
 
-  it('stops the sensors again when it is cancelled', async () => {
+  it('leaves the sensors off, because iOS does not report its cancellation to the tab', async () => {
     const { sensors } = await renderCoveredQibla();
-    emitTabsEvent('willAppear');
-    expect(sensors.getSubscriberCount()).toBe(1);
 
-    emitTabsEvent('willDisappear');
+    startBackSwipe();
+    await act(() => jest.advanceTimersByTimeAsync(0));
 
     expect(sensors.getSubscriberCount()).toBe(0);
   });

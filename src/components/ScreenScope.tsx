@@ -6,6 +6,7 @@ import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { ScreenActivityContext } from '@/stores/screen-activity';
 
 import { AppearanceScope } from './AppearanceScope';
+import { RedModeMask } from './RedModeMask';
 
 /** Suspends a screen's subscriptions, timers and sensors while it is out of focus. */
 export function ScreenScope({ children }: { children: ReactNode }) {
@@ -19,6 +20,7 @@ export function ScreenScope({ children }: { children: ReactNode }) {
     <ScreenActivityContext value={activity}>
       <AppearanceScope className="flex-1" isPaused={!isActive}>
         {children}
+        <RedModeMask />
       </AppearanceScope>
     </ScreenActivityContext>
   );

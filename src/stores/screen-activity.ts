@@ -32,7 +32,10 @@ export function useActiveEffect(effect: Effect): void {
   useEffect(() => runWhileActive(activity, effect), [activity, effect]);
 }
 
-/** `useSyncExternalStore` that unsubscribes while the screen is inactive, and then catches up. */
+/**
+ * `useSyncExternalStore` that unsubscribes while the screen is inactive, and then catches up. A
+ * component that renders in between for another reason reads the current snapshot.
+ */
 export function useActiveSnapshot<Snapshot>(
   subscribe: (listener: () => void) => Cleanup,
   getSnapshot: () => Snapshot,

@@ -5,7 +5,7 @@ import { ScreenScope } from '@/components/ScreenScope';
 import { TabBar, TABS } from '@/components/TabBar';
 
 /**
- * `ScreenScope` stands in for `freezeOnBlur`, with which fast switching can leave the wrong tab on
+ * `ScreenScope` replaces `freezeOnBlur`, with which fast switching can leave the wrong tab on
  * screen (software-mansion/react-native-screens#4518).
  */
 export function TabsLayout() {

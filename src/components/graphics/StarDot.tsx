@@ -37,7 +37,7 @@ export function StarDotMark({ star }: StarDotProps) {
 
 /**
  * A star in a list row: a glowing dot in its colour, sized by its brightness. It is a view with a
- * shadow, because an `Svg` with a gradient has more components than the rest of the row.
+ * shadow, because an `Svg` with a gradient takes six native views. Android 7 and 8 draw no shadow.
  */
 export function StarDot({ star, size = FRAME_SIZE }: StarDotProps & { size?: number }) {
   const color = useTheme().adaptColor(getStarColor(star.colorIndex));

@@ -10,10 +10,10 @@ export function useLayoutBox(): [Box | null, (event: LayoutChangeEvent) => void]
 
   function measureBox({ nativeEvent }: LayoutChangeEvent) {
     const { x, y, width, height } = nativeEvent.layout;
-    // A hidden screen reports 0 for each value, and returns with the layout that it had.
+    // In a hidden screen, `y` is 0 as well as `height`. It returns with the layout that it had.
     if (y === 0 && height === 0) return;
     const nextBox = height > 0 ? { left: x, top: y, right: x + width, bottom: y + height } : null;
-    if (!shallow(nextBox, box)) setBox(nextBox);
+    setBox((previousBox) => (shallow(nextBox, previousBox) ? previousBox : nextBox));
   }
 
   return [box, measureBox];
