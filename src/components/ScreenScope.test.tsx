@@ -12,7 +12,7 @@ const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 const queryText = (text) => screen.queryByText(text, INCLUDE_HIDDEN);
 
-function navigate(href) {
+function openRoute(href) {
   return act(async () => {
     router.navigate(href);
     await jest.advanceTimersByTimeAsync(0);
@@ -34,7 +34,7 @@ describe('a tab out of focus', () => {
 
   beforeEach(async () => {
     services = await renderApp('/', { places: ['riyadh', 'cairo'] });
-    await navigate('/heritage');
+    await openRoute('/heritage');
   });
 
   it('keeps its place', () => {
@@ -46,7 +46,7 @@ describe('a tab out of focus', () => {
   it('shows the new place when it returns', async () => {
     activateCairo();
 
-    await navigate('/');
+    await openRoute('/');
 
     expect(screen.getByText('Cairo')).toBeOnTheScreen();
   });
@@ -60,7 +60,7 @@ describe('a tab out of focus', () => {
   it('takes the new theme when it returns', async () => {
     act(() => usePreferencesStore.getState().setRedMode(true));
 
-    await navigate('/');
+    await openRoute('/');
 
     expect(screen.getByText('Riyadh')).toHaveStyle({ color: RED_THEME.colors.textPrimary });
   });
@@ -75,7 +75,7 @@ describe('a tab out of focus', () => {
   it('is unmasked after it has returned in red', async () => {
     act(() => usePreferencesStore.getState().setRedMode(true));
 
-    await navigate('/');
+    await openRoute('/');
     await act(() => jest.advanceTimersByTimeAsync(1000));
 
     expect(screen.queryByTestId('red-mode-mask', INCLUDE_HIDDEN)).toBeNull();
@@ -90,7 +90,7 @@ describe('a tab out of focus', () => {
   it('takes the new language when it returns', async () => {
     act(() => displayLanguage(services, 'tr'));
 
-    await navigate('/');
+    await openRoute('/');
 
     expect(screen.getAllByText('İmsak')).not.toHaveLength(0);
   });
@@ -100,8 +100,8 @@ describe('a tab out of focus', () => {
 describe('a back swipe', () => {
   async function renderCoveredQibla() {
     const services = await renderApp('/', { places: ['riyadh', 'cairo'] });
-    await navigate('/qibla');
-    await navigate('/favorites');
+    await openRoute('/qibla');
+    await openRoute('/favorites');
     return services;
   }
 
